@@ -1,0 +1,6 @@
+export { useAttempts, usePrefs, usePresets, useStore, useUpdatePrefs, type StoredList } from './hooks';
+export { DEFAULT_PREFS, type AppPrefs, type Co2Unit, type SweepSpeed } from './prefs';
+export type { Attempt, Preset } from './records';
+export type { Store } from './store';
+export { StoreProvider } from './StoreProvider';
+export { describeWriteError, StorageFull } from './write-errors';
