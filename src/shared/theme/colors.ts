@@ -2,6 +2,9 @@ export const colors = {
   background: '#F4F7F4',
   card: '#FFFFFF',
   border: '#E4EAE6',
+  borderStrong: '#D3DDD8',
+  /** Outline of an input or an off switch: 3:1 against a card. */
+  controlOutline: '#84918F',
   text: '#111827',
   textSecondary: '#5B6670',
   textOnAccent: '#FFFFFF',
@@ -18,6 +21,11 @@ export const colors = {
 export const gradients = {
   accent: ['#17827E', '#0E5C5A'],
   backdrop: ['#FAFFFE', '#C9EBE6'],
+} as const;
+
+export const shadows = {
+  card: '0 2px 8px rgba(11, 27, 30, 0.04)',
+  floating: '0 6px 20px rgba(11, 27, 30, 0.22)',
 } as const;
 
 export const toneColors = {

@@ -9,17 +9,32 @@ export const fontFamilies = {
 } as const;
 
 export const textStyles = {
+  display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.4 },
+  brand: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 },
   bodyStrong: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 23 },
   detail: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
+  detailMedium: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
   detailStrong: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+  tabLabel: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
   axis: { fontFamily: fontFamilies.medium, fontSize: 10, lineHeight: 12 },
   readout: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
   readoutLarge: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 38, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Largest system font scale that text follows: `compact` in controls and instruments, `reading` in flowing text. */
+export const fontScaleLimits = { compact: 1.3, reading: 2 } as const;

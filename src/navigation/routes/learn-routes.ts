@@ -1,0 +1,3 @@
+import type { RouteEntry } from '../route-entry';
+
+export const LEARN_ROUTES: RouteEntry[] = [];

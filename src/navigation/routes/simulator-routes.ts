@@ -1,0 +1,3 @@
+import type { RouteEntry } from '../route-entry';
+
+export const SIMULATOR_ROUTES: RouteEntry[] = [];

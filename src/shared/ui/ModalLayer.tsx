@@ -1,0 +1,54 @@
+import { createContext, memo, use, type ReactElement } from 'react';
+import { Modal, StyleSheet, type ModalProps } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ModalSurface, type ModalSurfaceProps } from './ModalSurface';
+import { useModalPhase } from './use-modal-phase';
+
+type ModalLayerProps = Omit<ModalSurfaceProps, 'isOpen'> & { visible: boolean; label: string };
+
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
+const IsInsideModalContext = createContext(false);
+
+/** Keeps the last open content during the exit motion, when the caller has usually cleared the data behind it. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: Pick<ModalSurfaceProps, 'isOpen' | 'children'>): ReactElement {
+    return <IsInsideModalContext value>{children}</IsInsideModalContext>;
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+/** The native window of a Sheet or ConfirmDialog. Its children are mounted only while it is on screen. */
+export function ModalLayer({ visible, label, placement, onClose, children }: ModalLayerProps): ReactElement | null {
+  const phase = useModalPhase(visible);
+  if (use(IsInsideModalContext)) {
+    throw new Error(
+      `Modal "${label}" is nested in another modal. Render it as a sibling of that Sheet or ConfirmDialog.`,
+    );
+  }
+  if (phase === 'hidden') return null;
+
+  const isOpen = phase === 'open';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.root}>
+        <ModalSurface isOpen={isOpen} placement={placement} onClose={onClose}>
+          <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+        </ModalSurface>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { colors } from '@/shared/theme';
+
+import { Typography } from './Typography';
+
+type PageTitleProps = { title: string; subtitle?: string };
+
+export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
+  return (
+    <View>
+      <Typography role="heading" variant="title">
+        {title}
+      </Typography>
+      {subtitle ? <Typography color={colors.textSecondary}>{subtitle}</Typography> : null}
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, fontScaleLimits, SCREEN_PADDING, space } from '@/shared/theme';
+
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { Typography } from './Typography';
+
+type SheetProps = {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, a tap on the scrim, and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  /**
+   * Replaces the padded, scrolling body with an unpadded one of this height, for a list that scrolls by itself.
+   * The body shrinks where the display is shorter.
+   */
+  bodyHeight?: number;
+};
+
+/**
+ * Hides while its screen is unfocused or a later modal is open, and then returns. Hiding unmounts the children, so
+ * state that must survive belongs in the component that renders the Sheet.
+ */
+export function Sheet({ visible, title, subtitle, onClose, children, footer, bodyHeight }: SheetProps): ReactElement {
+  const isScreenFocused = useIsFocused();
+
+  return (
+    <ModalLayer visible={visible && isScreenFocused} label={title} placement="bottom" onClose={onClose}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Typography role="heading" variant="heading" maxFontScale={fontScaleLimits.compact}>
+            {title}
+          </Typography>
+          {subtitle ? (
+            <Typography variant="detail" color={colors.textSecondary} maxFontScale={fontScaleLimits.compact}>
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {bodyHeight === undefined ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fixedBody, { height: bodyHeight }]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    paddingLeft: SCREEN_PADDING,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  titles: { flex: 1 },
+  scrollContent: { gap: space.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: space.lg },
+  fixedBody: { flexShrink: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

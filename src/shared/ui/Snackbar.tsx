@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { colors, fontScaleLimits, panelColors, radii, shadows, space } from '@/shared/theme';
+
+import type { ButtonAction } from './Button';
+import { InlineAction } from './InlineAction';
+import { Typography } from './Typography';
+import { useAnnouncement } from './use-announcement';
+import { useTransitionProgress } from './use-transition-progress';
+
+const MESSAGE_TIMEOUT_MS = 4000;
+const ACTION_TIMEOUT_MS = 8000;
+
+type SnackbarProps = {
+  message: string;
+  action?: ButtonAction;
+  /** Called on timeout; the caller then unmounts the Snackbar. A new `message` or `key` restarts the timeout. */
+  onDismiss: () => void;
+  /** `floating` overlays the bottom of its parent, a screen or a sheet's fixed body. `inline` suits a footer. */
+  placement?: 'floating' | 'inline';
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Snackbar({ message, action, onDismiss, placement = 'floating', style }: SnackbarProps): ReactElement {
+  const progress = useTransitionProgress(true);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  useAnnouncement(message);
+
+  const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  const handleTimeout = useEffectEvent(onDismiss);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [message, timeoutMs]);
+
+  return (
+    <Animated.View
+      style={[styles.snackbar, placement === 'floating' && styles.floating, !action && styles.inert, style, fadeStyle]}
+    >
+      <Typography
+        role="status"
+        variant="detailMedium"
+        color={panelColors.text}
+        maxFontScale={fontScaleLimits.compact}
+        style={styles.message}
+      >
+        {message}
+      </Typography>
+      {action && <InlineAction {...action} color={colors.accentBorder} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 48,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.control,
+    backgroundColor: panelColors.selected,
+  },
+  floating: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.md, boxShadow: shadows.floating },
+  inert: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: space.md },
+});

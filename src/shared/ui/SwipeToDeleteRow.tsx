@@ -1,0 +1,66 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colors, fontScaleLimits, SCREEN_PADDING, space, toneColors } from '@/shared/theme';
+
+import { Icon } from './Icon';
+import { Typography } from './Typography';
+
+const DELETE_THRESHOLD_PT = 96;
+
+type SwipeToDeleteRowProps = {
+  /** Called once the row has been swiped off to the left. Offer a visible delete control as well. */
+  onDelete: () => void;
+  children: ReactNode;
+  /** Styles the clipping container, for example with the row's corner radius. */
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SwipeToDeleteRow({ onDelete, children, style }: SwipeToDeleteRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function handleOpen(): void {
+    onDelete();
+    // The view outlives the swipe when the deletion fails or a list recycles it for another item.
+    swipeableRef.current?.reset();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_THRESHOLD_PT}
+      overshootRight={false}
+      renderRightActions={renderDeleteBackground}
+      onSwipeableOpen={handleOpen}
+      containerStyle={style}
+      childrenContainerStyle={styles.content}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+function renderDeleteBackground(): ReactElement {
+  return (
+    <View aria-hidden style={styles.background}>
+      <Icon name="trash-can-outline" color={colors.textOnAccent} />
+      <Typography variant="detailStrong" color={colors.textOnAccent} maxFontScale={fontScaleLimits.compact}>
+        Delete
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { backgroundColor: colors.card },
+  background: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: SCREEN_PADDING,
+    backgroundColor: toneColors.error.text,
+  },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** The base of every control: a button by default, with a pressed and a disabled appearance. */
+export function Touchable({ role = 'button', disabled, style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});
