@@ -1,0 +1,2 @@
+export { DisclaimerGate } from './components/DisclaimerGate';
+export { DisclaimerStatements } from './components/DisclaimerStatements';

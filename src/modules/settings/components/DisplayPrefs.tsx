@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { colors } from '@/shared/theme';
+import { Badge } from '@/shared/ui/Badge';
+import { IconRow } from '@/shared/ui/IconRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+import type { AppPrefs, Co2Unit, SweepSpeed } from '@/storage';
+
+import type { Choice } from './ChoicePicker';
+import { ChoiceRow } from './ChoiceRow';
+
+const CO2_UNIT_CHOICES: Choice<Co2Unit>[] = [
+  { value: 'mmHg', label: 'mmHg' },
+  { value: 'kPa', label: 'kPa' },
+];
+
+const SWEEP_SPEED_CHOICES: Choice<SweepSpeed>[] = [
+  { value: 'slow', label: 'Slow · 20 s' },
+  { value: 'normal', label: 'Normal · 10 s' },
+  { value: 'fast', label: 'Fast · 5 s' },
+];
+
+type DisplayPrefsProps = { prefs: AppPrefs; onChange: (changes: Partial<AppPrefs>) => void };
+
+export function DisplayPrefs({ prefs, onChange }: DisplayPrefsProps): ReactElement {
+  return (
+    <RowGroup>
+      <ChoiceRow
+        icon="molecule-co2"
+        title="CO₂ unit"
+        description="For EtCO₂ and blood gases"
+        choices={CO2_UNIT_CHOICES}
+        value={prefs.co2Unit}
+        onChange={(co2Unit) => onChange({ co2Unit })}
+      />
+      <IconRow icon="gauge" title="Airway pressure" description="The unit is fixed">
+        <Badge label="cmH₂O" />
+      </IconRow>
+      <ChoiceRow
+        icon="pulse"
+        title="Sweep speed"
+        description="Time across each trace"
+        choices={SWEEP_SPEED_CHOICES}
+        value={prefs.sweepSpeed}
+        onChange={(sweepSpeed) => onChange({ sweepSpeed })}
+      />
+      <IconRow icon="white-balance-sunny" title="Keep screen awake" description="While a simulation is on screen">
+        <Switch
+          aria-label="Keep screen awake"
+          value={prefs.keepAwake}
+          onValueChange={(keepAwake) => onChange({ keepAwake })}
+          trackColor={{ false: colors.controlOutline, true: colors.accentBar }}
+          thumbColor={colors.card}
+        />
+      </IconRow>
+    </RowGroup>
+  );
+}

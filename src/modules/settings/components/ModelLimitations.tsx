@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { IconRow } from '@/shared/ui/IconRow';
+import { RowGroup } from '@/shared/ui/RowGroup';
+
+export function ModelLimitations(): ReactElement {
+  return (
+    <RowGroup>
+      <IconRow
+        icon="clock-fast"
+        title="Gases settle faster here"
+        description="They settle about two minutes after a change. A real patient takes much longer, above all for CO₂."
+      />
+      <IconRow
+        icon="lungs"
+        title="The lungs are one compartment"
+        description="Real diseased lungs are uneven: one region can overdistend while another stays collapsed."
+      />
+    </RowGroup>
+  );
+}
