@@ -1,0 +1,24 @@
+import type { Store } from '@/storage';
+import { createDeviceStore } from '@/storage/device-store';
+import { createFakeStore, type FakeFailure, type FakeStoreOptions } from '@test/fake-store';
+
+declare global {
+  interface Window {
+    /** The store that the app is running on, for the browser console and for e2e tests. */
+    store: Store;
+    /** Read once at start-up. It carries initial rows, which are too large for a URL. */
+    fakeStoreOptions?: FakeStoreOptions;
+  }
+}
+
+/**
+ * Returns the real store, or the in-memory fake for `?store=fake`. The fake also takes `delayMs=600`, and
+ * `failNext=readFailed` (repeatable) for calls that the app makes at start-up.
+ */
+export function createPreviewStore(query: URLSearchParams): Store {
+  if (query.get('store') !== 'fake') return createDeviceStore();
+
+  const store = createFakeStore({ delayMs: Number(query.get('delayMs')), ...window.fakeStoreOptions });
+  for (const failure of query.getAll('failNext')) store.failNext(failure as FakeFailure);
+  return store;
+}
