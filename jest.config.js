@@ -19,8 +19,15 @@ function createPhoneProject(platform) {
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '<rootDir>/test/jest/phone-environment.js',
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      ...commonOptions.moduleNameMapper,
+      // Metro bundles these from source. In the CommonJS build, Babel does not recognise the swipeable's worklets.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/jest/phone-setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/phone-setup.js', '<rootDir>/test/jest/worklet-setup.js'],
     // The first match applies. As in Metro, React Compiler runs on the app's source and not on its libraries.
     transform: {
       [APP_SOURCE_PATTERN]: createBabelTransform({ platform, supportsReactCompiler: true }),

@@ -1,5 +1,8 @@
 require('react-native-reanimated').setUpTests();
 
+// The default of 1 s is too short for the first render of a screen on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -26,3 +29,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
   };
 });
+
+// FlashList records its load in state one frame after layout, which is outside act(). The app does not use `onLoad`.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad'),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));

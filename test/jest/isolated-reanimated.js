@@ -1,0 +1,28 @@
+const { isAppWorklet, isolateWorklet } = require('../isolate-worklet');
+
+const reanimated = jest.requireActual('react-native-reanimated');
+
+const WORKLET_CONSUMER_NAMES = [
+  'useAnimatedProps',
+  'useAnimatedReaction',
+  'useAnimatedStyle',
+  'useDerivedValue',
+  'useFrameCallback',
+  'withSpring',
+  'withTiming',
+];
+
+// Hooks list their worklet as a dependency, so each worklet must map to one copy.
+const copiesByWorklet = new WeakMap();
+
+function isolateArgument(argument) {
+  if (!isAppWorklet(argument)) return argument;
+  if (!copiesByWorklet.has(argument)) copiesByWorklet.set(argument, isolateWorklet(argument));
+  return copiesByWorklet.get(argument);
+}
+
+module.exports = { __esModule: true, ...reanimated };
+
+for (const name of WORKLET_CONSUMER_NAMES) {
+  module.exports[name] = (...args) => reanimated[name](...args.map(isolateArgument));
+}
