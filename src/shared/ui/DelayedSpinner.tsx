@@ -19,7 +19,7 @@ export function DelayedSpinner(): ReactElement | null {
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={colors.accent}
       style={styles.spinner}

@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, fontScaleLimits, SCREEN_PADDING, space } from '@/shared/theme';
 
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Typography } from './Typography';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+/** In a shorter window (a phone in landscape), the header and footer alone fill the space above the keyboard. */
+const MIN_STACKED_FORM_HEIGHT_PT = 500;
 
 type SheetProps = {
   visible: boolean;
@@ -30,10 +34,14 @@ type SheetProps = {
  */
 export function Sheet({ visible, title, subtitle, onClose, children, footer, bodyHeight }: SheetProps): ReactElement {
   const isScreenFocused = useIsFocused();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
+  const isScrollable = bodyHeight === undefined;
+  const isCompact = isScrollable && isKeyboardVisible && height < MIN_STACKED_FORM_HEIGHT_PT;
 
   return (
     <ModalLayer visible={visible && isScreenFocused} label={title} placement="bottom" onClose={onClose}>
-      <View style={styles.header}>
+      <View style={[styles.header, isCompact && styles.hidden]}>
         <View style={styles.titles}>
           <Typography role="heading" variant="heading" maxFontScale={fontScaleLimits.compact}>
             {title}
@@ -46,18 +54,20 @@ export function Sheet({ visible, title, subtitle, onClose, children, footer, bod
         </View>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      {bodyHeight === undefined ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fixedBody, { height: bodyHeight }]}>{children}</View>
-      )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={[styles.main, isCompact && styles.compactMain]}>
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fixedBody, { height: bodyHeight }]}>{children}</View>
+        )}
+        {footer ? <View style={isCompact ? styles.compactFooter : styles.footer}>{footer}</View> : null}
+      </View>
     </ModalLayer>
   );
 }
@@ -72,9 +82,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  hidden: { display: 'none' },
+  main: { flexShrink: 1 },
+  compactMain: { flexDirection: 'row' },
   titles: { flex: 1 },
   scrollContent: { gap: space.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: space.lg },
   fixedBody: { flexShrink: 1 },
+  compactFooter: { justifyContent: 'center', gap: space.sm, width: '40%', paddingRight: SCREEN_PADDING },
   footer: {
     gap: space.sm,
     paddingHorizontal: SCREEN_PADDING,

@@ -9,6 +9,9 @@ import { Typography } from './Typography';
 
 const DELETE_THRESHOLD_PT = 96;
 
+/** Critically damped, and at rest after about 200 ms. The row reports the swipe only once it is at rest. */
+const SPRING_CONFIG = { mass: 1, stiffness: 2500, damping: 100 };
+
 type SwipeToDeleteRowProps = {
   /** Called once the row has been swiped off to the left. Offer a visible delete control as well. */
   onDelete: () => void;
@@ -30,6 +33,7 @@ export function SwipeToDeleteRow({ onDelete, children, style }: SwipeToDeleteRow
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD_PT}
+      animationOptions={SPRING_CONFIG}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
       onSwipeableOpen={handleOpen}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, fontFamilies, fontScaleLimits } from '@/shared/theme';
+import { colors, fontFamilies, fontScaleLimits, textStyles } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
 import { Icon } from '@/shared/ui/Icon';
 import { IconRow } from '@/shared/ui/IconRow';
@@ -58,5 +58,5 @@ export function ChoiceRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  wheelItem: { height: 160, color: colors.text, fontFamily: fontFamilies.medium },
+  wheelItem: { height: 160, color: colors.text, fontFamily: fontFamilies.medium, fontSize: textStyles.brand.fontSize },
 });

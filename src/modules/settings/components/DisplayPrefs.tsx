@@ -47,7 +47,7 @@ export function DisplayPrefs({ prefs, onChange }: DisplayPrefsProps): ReactEleme
       />
       <IconRow icon="white-balance-sunny" title="Keep screen awake" description="While a simulation is on screen">
         <Switch
-          aria-label="Keep screen awake"
+          accessibilityLabel="Keep screen awake"
           value={prefs.keepAwake}
           onValueChange={(keepAwake) => onChange({ keepAwake })}
           trackColor={{ false: colors.controlOutline, true: colors.accentBar }}

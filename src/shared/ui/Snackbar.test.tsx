@@ -1,0 +1,36 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { Snackbar } from './Snackbar';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('announces its message to screen readers', () => {
+  render(<Snackbar message="Preset saved" onDismiss={jest.fn()} />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Preset saved');
+});
+
+it('runs its action on a tap', () => {
+  const onPress = jest.fn();
+  render(<Snackbar message="Deleted" action={{ label: 'Undo', onPress }} onDismiss={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  { action: undefined, timeoutMs: 4000 },
+  { action: { label: 'Undo', onPress: jest.fn() }, timeoutMs: 8000 },
+])('times out after $timeoutMs ms even if onDismiss changes', ({ action, timeoutMs }) => {
+  const onDismiss = jest.fn();
+  render(<Snackbar message="Deleted" action={action} onDismiss={jest.fn()} />);
+  act(() => jest.advanceTimersByTime(timeoutMs - 1));
+
+  screen.rerender(<Snackbar message="Deleted" action={action} onDismiss={onDismiss} />);
+  act(() => jest.advanceTimersByTime(1));
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+});
