@@ -1,0 +1,42 @@
+import type { ComplicationSeverities } from './complications';
+import type { LungMechanics } from './lung';
+import type { PatientProfile } from './profile';
+
+/** The model parameters that complications change. */
+export type PatientCondition = {
+  mechanics: LungMechanics;
+  isDisconnected: boolean;
+  leakLpsPerCmH2O: number;
+  isAutoPeepProne: boolean;
+  /** From 0 to 1. Sets the slope of the capnogram's plateau. */
+  obstructionSeverity: number;
+  addedShuntFraction: number;
+  meanBpDropMmHg: number;
+};
+
+/** A child's narrow tube and airways multiply each added resistance, that of the leak path included. */
+const RESISTANCE_SCALES: Record<PatientProfile['ageGroup'], number> = { adult: 1, child: 4 };
+
+export function computeCondition(patient: PatientProfile, severities: ComplicationSeverities): PatientCondition {
+  const { disconnection, cuffLeak, tubeObstruction, bronchospasm, endobronchialIntubation, tensionPneumothorax } =
+    severities;
+  const scale = RESISTANCE_SCALES[patient.ageGroup];
+  const expiratoryResistance = patient.expiratoryResistanceCmH2OPerLps ?? patient.resistanceCmH2OPerLps;
+  const complianceFactor = (1 - 0.5 * endobronchialIntubation) * (1 - 0.7 * tensionPneumothorax);
+
+  return {
+    mechanics: {
+      complianceMlPerCmH2O: patient.complianceMlPerCmH2O * complianceFactor,
+      resistanceCmH2OPerLps: patient.resistanceCmH2OPerLps + scale * (50 * tubeObstruction + 40 * bronchospasm),
+      expiratoryResistanceCmH2OPerLps: expiratoryResistance + scale * (50 * tubeObstruction + 70 * bronchospasm),
+      upperInflectionCmH2O: patient.upperInflectionCmH2O,
+      closingPressureCmH2O: patient.closingPressureCmH2O ?? 0,
+    },
+    isDisconnected: disconnection > 0,
+    leakLpsPerCmH2O: (0.009 * cuffLeak) / scale,
+    isAutoPeepProne: patient.autoPeepProne || bronchospasm > 0,
+    obstructionSeverity: patient.autoPeepProne ? 1 : Math.max(bronchospasm, 0.5 * tubeObstruction),
+    addedShuntFraction: 0.15 * bronchospasm + 0.33 * endobronchialIntubation + 0.4 * tensionPneumothorax,
+    meanBpDropMmHg: 35 * tensionPneumothorax,
+  };
+}
