@@ -1,0 +1,4 @@
+export * from './alarms';
+export * from './metrics';
+export * from './numbers';
+export * from './settings';
