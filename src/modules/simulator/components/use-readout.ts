@@ -1,0 +1,49 @@
+import { LOW_MEAN_BP_MMHG, type AlarmPriority, type MetricKey, type SimState } from '@/engine';
+import { ALARM_METRICS, appendUnit, formatMetric, getMetricUnit, METRICS, MISSING_VALUE_TEXT } from '@/shared/format';
+import { alarmColors, panelColors } from '@/shared/theme';
+import { usePrefs } from '@/storage';
+
+import { useSessionState } from '../session/SessionProvider';
+
+export type ReadoutDisplay = {
+  label: string;
+  text: string;
+  unit: string;
+  /** Pplat of a breath with patient effort. */
+  isEstimated: boolean;
+  highlight: AlarmPriority | null;
+  /** The trace colour, or the text colour of the highlight. */
+  valueColor: string;
+  labelColor: string;
+  backgroundColor: string | undefined;
+  accessibilityLabel: string;
+};
+
+function getHighlight({ activeAlarms, readouts }: SimState, metric: MetricKey): AlarmPriority | null {
+  if (metric === 'meanBp') return Math.round(readouts.meanBp) < LOW_MEAN_BP_MMHG ? 'medium' : null;
+  return activeAlarms.find(({ type }) => ALARM_METRICS[type] === metric)?.priority ?? null;
+}
+
+/** How `metric` is displayed now. Renders only when its text or highlight changes. */
+export function useReadout(metric: MetricKey): ReadoutDisplay {
+  const { co2Unit } = usePrefs();
+  const text = useSessionState(({ snapshot }) => formatMetric(metric, snapshot.readouts[metric], co2Unit));
+  const highlight = useSessionState(({ snapshot }) => getHighlight(snapshot, metric));
+  const isEstimated = useSessionState(({ snapshot }) => metric === 'pplat' && snapshot.readouts.isPplatEstimated);
+
+  const { label, color } = METRICS[metric];
+  const unit = getMetricUnit(metric, co2Unit);
+  const highlightColors = highlight === null ? undefined : alarmColors[highlight];
+  const spokenValue = text === MISSING_VALUE_TEXT ? 'no reading' : appendUnit(text, unit);
+  return {
+    label,
+    text,
+    unit,
+    isEstimated,
+    highlight,
+    valueColor: highlightColors?.text ?? color,
+    labelColor: highlightColors?.text ?? panelColors.label,
+    backgroundColor: highlightColors?.fill,
+    accessibilityLabel: `${label} ${spokenValue}${isEstimated ? ', estimated' : ''}${highlight ? ', alert' : ''}`,
+  };
+}

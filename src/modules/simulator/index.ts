@@ -1,0 +1,4 @@
+export { useReadout, type ReadoutDisplay } from './components/use-readout';
+export { createSimulatorSession } from './session/session';
+export type { PanelTab, SessionState, SimulatorSession, SimulatorView } from './session/session';
+export { MainSessionProvider, SessionProvider, useSession, useSessionState } from './session/SessionProvider';

@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  createScenario,
+  loadSimulation,
+  type MetricKey,
+  type Scenario,
+  type SimState,
+  type Simulation,
+} from '@/engine';
+
+export type SimulatorView = 'ventilator' | 'bedside';
+
+export type PanelTab = 'waveforms' | 'loops';
+
+export type SessionState = Readonly<{
+  /** Mutable, so never read it during render. Replaced on load and on reset. */
+  simulation: Simulation;
+  /** Replaced by every command, which is ten times a second while running. Select its fields, not the whole. */
+  snapshot: SimState;
+  view: SimulatorView;
+  panelTab: PanelTab;
+  isFrozen: boolean;
+  /** The controller is advancing the simulation in real time. */
+  isRunning: boolean;
+  /** The readout whose explanation sheet is open. */
+  explainedMetric: MetricKey | null;
+}>;
+
+type EngineCommands = Pick<
+  Simulation,
+  | 'advanceTicks'
+  | 'applySettings'
+  | 'applyAlarmLimits'
+  | 'silenceAlarms'
+  | 'requestHold'
+  | 'startComplication'
+  | 'applyTreatment'
+>;
+
+/** A read-only zustand store and the commands that change it. */
+export type SimulatorSession = Omit<StoreApi<SessionState>, 'setState'> &
+  EngineCommands & {
+    /** Starts `scenario` at steady state, unfrozen. Throws a RangeError if it is invalid. */
+    loadScenario(scenario: Scenario): void;
+    /** Loads the current patient on default settings and alarm limits. */
+    resetPatient(): void;
+    setView(view: SimulatorView): void;
+    setPanelTab(panelTab: PanelTab): void;
+    setFrozen(isFrozen: boolean): void;
+    /** For the controller only. */
+    setRunning(isRunning: boolean): void;
+    setExplainedMetric(metric: MetricKey | null): void;
+  };
+
+function createLoadedState(scenario: Scenario): Pick<SessionState, 'simulation' | 'snapshot' | 'isFrozen'> {
+  const simulation = loadSimulation(scenario, { hasBedsideSignals: true });
+  return { simulation, snapshot: simulation.getState(), isFrozen: false };
+}
+
+export function createSimulatorSession(initialScenario: Scenario): SimulatorSession {
+  const { setState, ...store } = createStore<SessionState>(() => ({
+    ...createLoadedState(initialScenario),
+    view: 'ventilator',
+    panelTab: 'waveforms',
+    isRunning: false,
+    explainedMetric: null,
+  }));
+
+  function runCommand<Result>(command: (simulation: Simulation) => Result): Result {
+    const { simulation } = store.getState();
+    const result = command(simulation);
+    setState({ snapshot: simulation.getState() });
+    return result;
+  }
+
+  function loadScenario(scenario: Scenario): void {
+    setState(createLoadedState(scenario));
+  }
+
+  return {
+    ...store,
+    loadScenario,
+    resetPatient: () => loadScenario(createScenario(store.getState().snapshot.scenario.patient)),
+    advanceTicks: (tickCount) => runCommand((simulation) => simulation.advanceTicks(tickCount)),
+    applySettings: (changes) => runCommand((simulation) => simulation.applySettings(changes)),
+    applyAlarmLimits: (changes) => runCommand((simulation) => simulation.applyAlarmLimits(changes)),
+    silenceAlarms: () => runCommand((simulation) => simulation.silenceAlarms()),
+    requestHold: (kind) => runCommand((simulation) => simulation.requestHold(kind)),
+    startComplication: (complication) => runCommand((simulation) => simulation.startComplication(complication)),
+    applyTreatment: (treatment) => runCommand((simulation) => simulation.applyTreatment(treatment)),
+    setView: (view) => setState({ view }),
+    setPanelTab: (panelTab) => setState({ panelTab }),
+    setFrozen: (isFrozen) => setState({ isFrozen }),
+    setRunning: (isRunning) => setState({ isRunning }),
+    setExplainedMetric: (explainedMetric) => setState({ explainedMetric }),
+  };
+}
