@@ -13,6 +13,8 @@ export type SimulatorView = 'ventilator' | 'bedside';
 
 export type PanelTab = 'waveforms' | 'loops';
 
+export type BreathSamples = Readonly<Record<'pressure' | 'flow' | 'volume', Float32Array>>;
+
 export type SessionState = Readonly<{
   /** Mutable, so never read it during render. Replaced on load and on reset. */
   simulation: Simulation;
@@ -23,6 +25,9 @@ export type SessionState = Readonly<{
   isFrozen: boolean;
   /** The controller is advancing the simulation in real time. */
   isRunning: boolean;
+  isEffortOverlayVisible: boolean;
+  /** A breath held on the loops while the settings change. */
+  referenceLoop: BreathSamples | null;
   /** The readout whose explanation sheet is open. */
   explainedMetric: MetricKey | null;
 }>;
@@ -50,12 +55,16 @@ export type SimulatorSession = Omit<StoreApi<SessionState>, 'setState'> &
     setFrozen(isFrozen: boolean): void;
     /** For the controller only. */
     setRunning(isRunning: boolean): void;
+    setEffortOverlayVisible(isVisible: boolean): void;
+    setReferenceLoop(loop: BreathSamples | null): void;
     setExplainedMetric(metric: MetricKey | null): void;
   };
 
-function createLoadedState(scenario: Scenario): Pick<SessionState, 'simulation' | 'snapshot' | 'isFrozen'> {
+type LoadedState = Pick<SessionState, 'simulation' | 'snapshot' | 'isFrozen' | 'referenceLoop' | 'explainedMetric'>;
+
+function createLoadedState(scenario: Scenario): LoadedState {
   const simulation = loadSimulation(scenario, { hasBedsideSignals: true });
-  return { simulation, snapshot: simulation.getState(), isFrozen: false };
+  return { simulation, snapshot: simulation.getState(), isFrozen: false, referenceLoop: null, explainedMetric: null };
 }
 
 export function createSimulatorSession(initialScenario: Scenario): SimulatorSession {
@@ -64,7 +73,7 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     view: 'ventilator',
     panelTab: 'waveforms',
     isRunning: false,
-    explainedMetric: null,
+    isEffortOverlayVisible: false,
   }));
 
   function runCommand<Result>(command: (simulation: Simulation) => Result): Result {
@@ -93,6 +102,8 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     setPanelTab: (panelTab) => setState({ panelTab }),
     setFrozen: (isFrozen) => setState({ isFrozen }),
     setRunning: (isRunning) => setState({ isRunning }),
+    setEffortOverlayVisible: (isEffortOverlayVisible) => setState({ isEffortOverlayVisible }),
+    setReferenceLoop: (referenceLoop) => setState({ referenceLoop }),
     setExplainedMetric: (explainedMetric) => setState({ explainedMetric }),
   };
 }
