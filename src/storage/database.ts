@@ -9,7 +9,6 @@ export interface Database {
     executeAsync(parameters: SqlParameter[]): Promise<unknown>;
     finalizeAsync(): Promise<void>;
   }>;
-  closeAsync(): Promise<void>;
 }
 
 /** Replaces expo-sqlite's `runAsync`, in which the error from finalizing a failed statement masks the original one. */

@@ -3,4 +3,5 @@ export { DEFAULT_PREFS, type AppPrefs, type Co2Unit, type SweepSpeed } from './p
 export type { Attempt, Preset } from './records';
 export type { Store } from './store';
 export { StoreProvider } from './StoreProvider';
-export { describeWriteError, StorageFull } from './write-errors';
+export { useUndoableDelete } from './use-undoable-delete';
+export { describeDeleteError, describeWriteError, StorageFull } from './write-errors';

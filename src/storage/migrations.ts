@@ -22,16 +22,16 @@ const MIGRATIONS = [
    );`,
 ];
 
-/** Runs each pending migration in its own transaction. On failure, closes `database`, which rolls that one back. */
-export async function migrateDatabase(database: Database): Promise<Database> {
-  try {
-    const [row] = await database.getAllAsync('PRAGMA user_version');
-    for (let version = Number(row?.user_version); version < MIGRATIONS.length; version++) {
+/** Runs each pending migration in its own transaction, so a failed one can be run again. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const [row] = await database.getAllAsync('PRAGMA user_version');
+  for (let version = Number(row?.user_version); version < MIGRATIONS.length; version++) {
+    try {
       await database.execAsync(`BEGIN; ${MIGRATIONS[version]} PRAGMA user_version = ${version + 1}; COMMIT;`);
+    } catch (error) {
+      // After some errors SQLite has already rolled back, and then rejects an explicit ROLLBACK.
+      await database.execAsync('ROLLBACK').catch(() => undefined);
+      throw error;
     }
-    return database;
-  } catch (error) {
-    await database.closeAsync();
-    throw error;
   }
 }

@@ -5,16 +5,19 @@ import { parseAttemptRow, parsePresetRow, serializeAttempt, serializePreset } fr
 import type { RecordStore } from './store';
 import { rethrowWriteError } from './write-errors';
 
-/** Calls `openDatabase` on first use, and again on each later use until it has succeeded. */
+/** Opens and migrates the database on first use. A step that fails is retried on the next use. */
 export function createRecordStore(openDatabase: () => Promise<Database>): RecordStore {
   let connection: Database | undefined;
+  let isMigrated = false;
   let queueTail: Promise<unknown> = Promise.resolve();
   const currentRunAttemptIds = new Set<string>();
 
   /** An operation is several native calls on a concurrent queue, so two that overlapped could finish in either order. */
   function enqueueOperation<Result>(operation: (database: Database) => Promise<Result>): Promise<Result> {
     const result = queueTail.then(async () => {
-      connection ??= await migrateDatabase(await openDatabase());
+      connection ??= await openDatabase();
+      if (!isMigrated) await migrateDatabase(connection);
+      isMigrated = true;
       return operation(connection);
     });
     queueTail = result.catch(() => undefined);

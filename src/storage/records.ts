@@ -1,17 +1,23 @@
 import { z } from 'zod';
 
+import { getPatient, patientIdSchema } from '@/content/patients';
+import { alarmLimitsSchema, validateAlarmLimits, validateSettings, ventSettingsSchema } from '@/engine';
+
 /** UTC, as returned by `Date.prototype.toISOString`, so text order is time order. */
 const timestampSchema = z.iso.datetime();
 
-export const presetSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
-  patientId: z.string().min(1),
-  settings: z.record(z.string(), z.unknown()),
-  alarmLimits: z.record(z.string(), z.number()),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const presetSchema = z
+  .object({
+    id: z.string().min(1),
+    name: z.string().min(1),
+    patientId: patientIdSchema,
+    settings: ventSettingsSchema,
+    alarmLimits: alarmLimitsSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .refine(({ settings, patientId }) => validateSettings(settings, getPatient(patientId)) === null)
+  .refine(({ alarmLimits }) => validateAlarmLimits(alarmLimits) === null);
 
 export const attemptSchema = z.object({
   id: z.string().min(1),

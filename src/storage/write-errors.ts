@@ -26,6 +26,14 @@ export function rethrowWriteError(error: unknown): never {
   throw isDiskFullError(error) ? new StorageFull({ cause: error }) : error;
 }
 
+function describeCause(error: unknown): string {
+  return error instanceof StorageFull ? 'storage full' : 'please try again';
+}
+
 export function describeWriteError(error: unknown): string {
-  return error instanceof StorageFull ? 'Could not save — storage full' : 'Could not save — please try again';
+  return `Could not save — ${describeCause(error)}`;
+}
+
+export function describeDeleteError(error: unknown): string {
+  return `Could not delete — ${describeCause(error)}`;
 }
