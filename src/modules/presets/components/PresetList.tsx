@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_PADDING, space } from '@/shared/theme';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
+import { Snackbar } from '@/shared/ui/Snackbar';
+import { usePresets, useStore, useUndoableDelete } from '@/storage';
+
+import { PresetRow, type PresetActions } from './PresetRow';
+
+type PresetListProps = Omit<PresetActions, 'onDelete'> & {
+  /** The preset to scroll to on mount. */
+  initialPresetId: string | undefined;
+};
+
+export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProps): ReactElement {
+  const store = useStore();
+  const { items: presets, status, retry } = usePresets();
+  const [initialIndex] = useState(() => presets.findIndex((preset) => preset.id === initialPresetId));
+  const { deleteWithUndo, feedback } = useUndoableDelete({
+    deleteItem: store.deletePreset,
+    restoreItem: store.savePreset,
+    describeDeletion: (count) => (count === 1 ? 'Preset deleted' : `${count} presets deleted`),
+  });
+
+  return (
+    <>
+      <FlashList
+        data={presets}
+        keyExtractor={(preset) => preset.id}
+        renderItem={({ item }) => (
+          <PresetRow preset={item} onLoad={onLoad} onRename={onRename} onDelete={deleteWithUndo} />
+        )}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        ListEmptyComponent={
+          <ListPlaceholder status={status} failureMessage="Could not load your presets." onRetry={retry}>
+            <EmptyState icon="bookmark-multiple-outline" message="No presets yet — save one from the simulator." />
+          </ListPlaceholder>
+        }
+        // Anchoring the visible rows would leave a restored first row above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {feedback && <Snackbar {...feedback} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom padding lets the last row scroll clear of the Snackbar.
+  content: { paddingHorizontal: SCREEN_PADDING, paddingTop: space.lg, paddingBottom: 64 },
+});

@@ -1,0 +1,2 @@
+export { PresetsSheet } from './components/PresetsSheet';
+export { SavePresetSheet } from './components/SavePresetSheet';
