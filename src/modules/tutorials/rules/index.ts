@@ -1,0 +1,6 @@
+export type { Blocker, StepAssessment, TargetAssessment, TargetStatus } from './assessment';
+export * from './effects';
+export * from './observation';
+export * from './run';
+export * from './scoring';
+export * from './text';

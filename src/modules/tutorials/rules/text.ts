@@ -1,0 +1,61 @@
+import type { Target } from '@/content/tutorials';
+import { formatMetric, formatMetricWithUnit, METRICS } from '@/shared/format';
+import type { Co2Unit } from '@/storage';
+
+import { getMissedValues, type Blocker, type TargetAssessment, type TargetStatus } from './assessment';
+import type { TutorialRun } from './run';
+
+export const TARGET_STATUS_LABELS: Record<TargetStatus, string> = {
+  met: 'on target',
+  tooHigh: 'too high',
+  tooLow: 'too low',
+  rising: 'still rising',
+  falling: 'still falling',
+};
+
+const BLOCKER_MESSAGES: Record<Exclude<Blocker, 'wrongMode'>, string> = {
+  untreatedComplication: 'The cause has not been treated.',
+  noBreaths: 'The patient is going too long without a breath.',
+  backupVentilation: 'These are backup breaths: the patient is not triggering the ventilator.',
+};
+
+/** Replaces each `{gas:45}`, whose figure is in mmHg, with "45 mmHg" or "6.0 kPa". Apply it to all tutorial text. */
+export function formatTutorialText(text: string, co2Unit: Co2Unit): string {
+  return text.replace(/\{gas:(\d+)\}/g, (_, mmHg: string) => formatMetricWithUnit('paco2', Number(mmHg), co2Unit));
+}
+
+/** "360–430 mL", "30 cmH₂O or less", "94% or more". */
+export function formatTargetRange({ metric, min, max }: Target, co2Unit: Co2Unit): string {
+  if (max === undefined) return `${formatMetricWithUnit(metric, min ?? null, co2Unit)} or more`;
+  const maxText = formatMetricWithUnit(metric, max, co2Unit);
+  // A lower Ti/Te is displayed as a longer expiration, so its upper bound is read first.
+  if (min === undefined) return `${maxText} or ${metric === 'ieRatio' ? 'longer' : 'less'}`;
+  const minText = formatMetric(metric, min, co2Unit);
+  return metric === 'ieRatio' ? `${maxText} to ${minText}` : `${minText}–${maxText}`;
+}
+
+/** "VTe 480 mL is too high. Aim for 360–430 mL." */
+export function describeMissedValue(assessment: TargetAssessment, co2Unit: Co2Unit): string {
+  const { target, value, status, missDirection } = assessment;
+  const { label } = METRICS[target.metric];
+  if (value === null) return `${label} has no reading.`;
+
+  const direction = TARGET_STATUS_LABELS[missDirection ?? status];
+  const finding =
+    target.metric === 'ieRatio'
+      ? `leaves too little time to breathe ${missDirection === 'tooHigh' ? 'out' : 'in'}`
+      : `is ${status === missDirection ? direction : `heading ${direction}`}`;
+  const reading = `${label} ${formatMetricWithUnit(target.metric, value, co2Unit)}`;
+  return `${reading} ${finding}. Aim for ${formatTargetRange(target, co2Unit)}.`;
+}
+
+/** One sentence for each reason that the step is off target. */
+export function describeMisses({ assessment, step }: TutorialRun, co2Unit: Co2Unit): string[] {
+  const { blocker } = assessment;
+  const valueMessages = getMissedValues(assessment).map((missed) => describeMissedValue(missed, co2Unit));
+  if (blocker === null) return valueMessages;
+  return [
+    blocker === 'wrongMode' ? `This step needs ${step.requiredMode}.` : BLOCKER_MESSAGES[blocker],
+    ...valueMessages,
+  ];
+}
