@@ -58,6 +58,8 @@ export const traceColors = {
   arterial: '#FF7A7A',
   pleth: '#58D5F0',
   co2: '#F2F0E6',
+  alveolar: '#F2F7F7',
+  limit: '#C96565',
 } as const;
 
 export const alarmColors = {
