@@ -5,8 +5,6 @@ import readoutsJson from './readouts.json';
 export type ExplainedMetricKey = Extract<MetricKey, keyof typeof readoutsJson>;
 
 export type ReadoutExplanation = {
-  /** The abbreviation spelled out. */
-  name: string;
   /** Two sentences. */
   description: string;
   /** By `ageGroup`. Without `child`, the adult range applies to the infant too. */
