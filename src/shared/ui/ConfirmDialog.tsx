@@ -31,7 +31,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   return (
     <ModalLayer visible={visible} label={title} placement="center" onClose={onCancel}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+      <ScrollView alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.text}>
         <Typography role="heading" variant="heading">
           {title}
         </Typography>
@@ -51,6 +51,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  body: { flexGrow: 0 },
   text: { gap: space.sm, padding: space.xl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.xl, paddingTop: 0 },
   action: { flexGrow: 1, minWidth: '45%' },

@@ -31,6 +31,7 @@ export function Screen({ children, header, footer, scrollable = false, fullWidth
         {header}
         {scrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, column, { paddingBottom: contentBottomInset + space.xl }]}
           >

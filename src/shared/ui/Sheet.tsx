@@ -57,8 +57,10 @@ export function Sheet({ visible, title, subtitle, onClose, children, footer, bod
       <View style={[styles.main, isCompact && styles.compactMain]}>
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={!isCompact && styles.scrollBody}
             contentContainerStyle={styles.scrollContent}
           >
             {children}
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
   main: { flexShrink: 1 },
   compactMain: { flexDirection: 'row' },
   titles: { flex: 1 },
+  scrollBody: { flexGrow: 0 },
   scrollContent: { gap: space.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: space.lg },
   fixedBody: { flexShrink: 1 },
   compactFooter: { justifyContent: 'center', gap: space.sm, width: '40%', paddingRight: SCREEN_PADDING },

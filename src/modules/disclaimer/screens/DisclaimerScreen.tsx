@@ -3,31 +3,22 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { colors, gradients, maxWidths, radii, SCREEN_PADDING, space } from '@/shared/theme';
-import { BrandMark } from '@/shared/ui/BrandMark';
+import { colors, fontScaleLimits, gradients, maxWidths, radii, SCREEN_PADDING, space } from '@/shared/theme';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Typography } from '@/shared/ui/Typography';
 
+import { BrandBanner } from '../components/BrandBanner';
 import { DisclaimerStatements } from '../components/DisclaimerStatements';
 
-/** The button scrolls with the statements, so on a short display it is reached only after them. */
 export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactElement {
   return (
     <LinearGradient colors={gradients.backdrop} style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={styles.body}>
-            <View style={styles.brand}>
-              <BrandMark size={96} />
-              <Typography role="heading" variant="display" style={styles.name}>
-                Bellows
-              </Typography>
-              <Typography color={colors.textSecondary} align="center">
-                Learn mechanical ventilation{'\n'}by changing it
-              </Typography>
-            </View>
-            <DisclaimerStatements style={styles.statements} />
-          </View>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.body]}>
+          <BrandBanner />
+          <DisclaimerStatements style={styles.statements} />
+        </ScrollView>
+        <View style={styles.column}>
           <Touchable onPress={onAccept}>
             <LinearGradient
               colors={gradients.accent}
@@ -35,12 +26,17 @@ export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactE
               end={{ x: 1, y: 0.5 }}
               style={styles.acceptButton}
             >
-              <Typography variant="bodyStrong" color={colors.textOnAccent} align="center">
+              <Typography
+                variant="bodyStrong"
+                color={colors.textOnAccent}
+                align="center"
+                maxFontScale={fontScaleLimits.compact}
+              >
                 I understand
               </Typography>
             </LinearGradient>
           </Touchable>
-        </ScrollView>
+        </View>
       </SafeAreaView>
     </LinearGradient>
   );
@@ -48,17 +44,14 @@ export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: space.xl,
+  column: {
     width: '100%',
     maxWidth: maxWidths.sheet,
     alignSelf: 'center',
-    padding: space.xl,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
   },
-  body: { flexGrow: 1, justifyContent: 'center', gap: space.xl },
-  brand: { alignItems: 'center', gap: space.sm },
-  name: { marginTop: space.md },
+  body: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
   statements: { paddingHorizontal: SCREEN_PADDING, paddingVertical: space.sm, borderRadius: radii.hero },
   acceptButton: { padding: space.lg, borderRadius: radii.pill },
 });

@@ -9,7 +9,7 @@ export function ModelLimitations(): ReactElement {
       <IconRow
         icon="clock-fast"
         title="Gases settle faster here"
-        description="They settle about two minutes after a change. A real patient takes much longer, above all for CO₂."
+        description="They settle about two minutes after a change. A real patient takes much longer, especially for CO₂."
       />
       <IconRow
         icon="lungs"
