@@ -1,0 +1,97 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { clamp } from '@/engine';
+import { panelColors } from '@/shared/theme';
+
+import { ChartLabels } from './ChartLabels';
+import type { Lane, Series } from './lane';
+import { buildReadingLabels, describeReadings } from './legend';
+import { projectY, type Plot } from './plot';
+import { PointMarker } from './PointMarker';
+import { useCursorGesture } from './use-cursor-gesture';
+import type { WaveformLayout } from './waveform-layout';
+
+export type Cursor = {
+  /** A sample index of the time axis. */
+  index: number;
+  onChange: (index: number) => void;
+  /** Samples moved by one screen-reader increment. */
+  step: number;
+  /** The time at `index`, which screen readers announce before the readings. */
+  timeText: string;
+};
+
+type LaidOutLanes = { lanes: readonly Lane[]; layout: WaveformLayout };
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+const LINE_WIDTH = 1.5;
+const LINE_OVERHANG = 2;
+
+export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: Cursor & LaidOutLanes): ReactElement {
+  const { x: plotLeft, width, xScale } = layout.plots[0]!;
+  const sampleSpacing = width / xScale.max;
+  const lastIndex = Math.max(1, ...lanes.flatMap(({ series }) => series.map(({ values }) => values.length))) - 1;
+  const { gesture, displayedIndex } = useCursorGesture({ index, lastIndex, plotLeft, sampleSpacing, onChange });
+  const cursorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: plotLeft + displayedIndex.get() * sampleSpacing }],
+  }));
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    onChange(clamp(index + (nativeEvent.actionName === 'increment' ? step : -step), 0, lastIndex));
+  }
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label="Cursor"
+        aria-valuemin={0}
+        aria-valuemax={lastIndex}
+        aria-valuenow={index}
+        aria-valuetext={`${timeText}: ${describeReadings(lanes, index)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={StyleSheet.absoluteFill}
+      >
+        <ChartLabels labels={buildReadingLabels(lanes, layout, index)} />
+        <Animated.View style={[styles.cursor, cursorStyle]}>
+          <CursorLines lanes={lanes} layout={layout} displayedIndex={displayedIndex} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+type AtCursor = { displayedIndex: SharedValue<number> };
+
+function CursorLines({ lanes, layout, displayedIndex }: LaidOutLanes & AtCursor): ReactNode {
+  return layout.plots.map((plot, laneIndex) => (
+    <Fragment key={laneIndex}>
+      <View style={[styles.line, { top: plot.y - LINE_OVERHANG, height: plot.height + 2 * LINE_OVERHANG }]} />
+      {lanes[laneIndex]!.series.map((series, seriesIndex) => (
+        <TraceMarker key={seriesIndex} series={series} plot={plot} displayedIndex={displayedIndex} />
+      ))}
+    </Fragment>
+  ));
+}
+
+function TraceMarker({ series, plot, displayedIndex }: { series: Series; plot: Plot } & AtCursor): ReactElement {
+  const positions = Array.from(series.values, (value) => projectY(plot, value));
+  const style = useAnimatedStyle(() => {
+    const y = positions[displayedIndex.get()] ?? NaN;
+    const isInGap = Number.isNaN(y);
+    return { opacity: isInGap ? 0 : 1, transform: [{ translateY: isInGap ? 0 : y }] };
+  });
+
+  return <PointMarker color={series.color} style={style} />;
+}
+
+const styles = StyleSheet.create({
+  cursor: { position: 'absolute', top: 0, bottom: 0, left: 0, width: LINE_WIDTH, pointerEvents: 'none' },
+  line: { position: 'absolute', left: -LINE_WIDTH / 2, width: LINE_WIDTH, backgroundColor: panelColors.text },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { fontScaleLimits } from '@/shared/theme';
+import { Typography } from '@/shared/ui/Typography';
+
+import type { Label } from './scene';
+
+/** A label is aligned within a box larger than any text, which avoids measuring it. */
+const BOX_HEIGHT = 24;
+const CENTERED_BOX_WIDTH = 64;
+
+const BOX_STYLES: Record<Label['align'], (x: number) => ViewStyle> = {
+  left: (x) => ({ left: x, right: 0, alignItems: 'flex-start' }),
+  center: (x) => ({ left: x - CENTERED_BOX_WIDTH / 2, width: CENTERED_BOX_WIDTH, alignItems: 'center' }),
+  right: (x) => ({ left: 0, width: x, alignItems: 'flex-end' }),
+};
+
+/** Hidden from screen readers, which get the chart's summary. */
+export function ChartLabels({ labels }: { labels: readonly Label[] }): ReactElement {
+  return (
+    <View aria-hidden style={styles.layer}>
+      {labels.map(({ x, y, align, spans }, labelIndex) => (
+        <View key={labelIndex} style={[styles.box, BOX_STYLES[align](x), { top: y - BOX_HEIGHT / 2 }]}>
+          <Typography variant={spans.at(-1)?.variant} numberOfLines={1} maxFontScale={fontScaleLimits.compact}>
+            {spans.map(({ text, ...spanStyle }, spanIndex) => (
+              <Typography key={spanIndex} {...spanStyle} maxFontScale={fontScaleLimits.compact} style={styles.span}>
+                {text}
+              </Typography>
+            ))}
+          </Typography>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  box: { position: 'absolute', height: BOX_HEIGHT, justifyContent: 'center' },
+  span: { fontVariant: ['tabular-nums'] },
+});
