@@ -54,6 +54,7 @@ export class Breathing {
     this.hold.cancel();
     this.ventilator.cancelTrigger();
     if (this.ventilator.phase === 'insp') this.beginExpiration(tick);
+    this.meter.volumeMl = 0;
   }
 
   step(tick: number, paco2MmHg: number): void {
@@ -107,7 +108,7 @@ export class Breathing {
     if (!isTriggered) this.drive?.synchrony.observeTimedBreath(this.meter);
     const breath = this.meter.createRecord(tick, this.patient);
 
-    this.ventilator.beginInspiration(breath.vtiMl);
+    this.ventilator.beginInspiration(breath.wasDisconnected ? null : breath.vtiMl);
     this.meter = this.createMeter(tick, this.ventilator.plan);
     if (isTriggered) this.drive?.synchrony.observeTriggeredBreath(this.meter);
     this.onBreathCompleted(breath);

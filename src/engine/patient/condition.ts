@@ -14,8 +14,9 @@ export type PatientCondition = {
   meanBpDropMmHg: number;
 };
 
-/** A child's narrow tube and airways multiply each added resistance, that of the leak path included. */
+/** A child's narrow tube and airways multiply each added resistance. */
 const RESISTANCE_SCALES: Record<PatientProfile['ageGroup'], number> = { adult: 1, child: 4 };
+const LEAK_LPS_PER_CMH2O: Record<PatientProfile['ageGroup'], number> = { adult: 0.009, child: 0.003 };
 
 export function computeCondition(patient: PatientProfile, severities: ComplicationSeverities): PatientCondition {
   const { disconnection, cuffLeak, tubeObstruction, bronchospasm, endobronchialIntubation, tensionPneumothorax } =
@@ -33,7 +34,7 @@ export function computeCondition(patient: PatientProfile, severities: Complicati
       closingPressureCmH2O: patient.closingPressureCmH2O ?? 0,
     },
     isDisconnected: disconnection > 0,
-    leakLpsPerCmH2O: (0.009 * cuffLeak) / scale,
+    leakLpsPerCmH2O: LEAK_LPS_PER_CMH2O[patient.ageGroup] * cuffLeak,
     isAutoPeepProne: patient.autoPeepProne || bronchospasm > 0,
     obstructionSeverity: patient.autoPeepProne ? 1 : Math.max(bronchospasm, 0.5 * tubeObstruction),
     addedShuntFraction: 0.15 * bronchospasm + 0.33 * endobronchialIntubation + 0.4 * tensionPneumothorax,

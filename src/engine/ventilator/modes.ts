@@ -23,7 +23,13 @@ const PROTECTED_EXPIRATION_TICKS = convertSecondsToTicks(1.5);
 /** The breath in progress. Ticks are on the ventilator's clock. `plan` is null before the first breath. */
 export type BreathTiming = { plan: BreathPlan | null; startTick: number; cycleTick: number };
 
-export type BreathRequest = { tick: number; isTriggered: boolean; previous: BreathTiming; previousInspiredMl: number };
+export type BreathRequest = {
+  tick: number;
+  isTriggered: boolean;
+  previous: BreathTiming;
+  /** Null if a disconnection voided the measurement. */
+  previousInspiredMl: number | null;
+};
 
 type ModeRules = {
   /** When the timer starts the next breath if the patient does not trigger first. */
@@ -83,11 +89,10 @@ function protectExpiration(dueTick: number, settings: ModeSettings, current: Bre
 
 function planPrvcBreath({ patient, settings, alarmLimits }: CompleteScenario, request: BreathRequest): BreathPlan {
   const previous = request.previous.plan?.prvc;
-  let requestedCmH2O = patient.modeDefaults.inspPressureCmH2O;
-  if (previous) {
+  let requestedCmH2O = previous?.abovePeepCmH2O ?? patient.modeDefaults.inspPressureCmH2O;
+  if (previous && request.previousInspiredMl !== null) {
     const volumeError = settings.tidalVolumeMl / request.previousInspiredMl - 1;
-    const stepCmH2O = PRVC_GAIN * previous.abovePeepCmH2O * volumeError;
-    requestedCmH2O = previous.abovePeepCmH2O + clamp(stepCmH2O, -PRVC_MAX_STEP_CMH2O, PRVC_MAX_STEP_CMH2O);
+    requestedCmH2O += clamp(PRVC_GAIN * requestedCmH2O * volumeError, -PRVC_MAX_STEP_CMH2O, PRVC_MAX_STEP_CMH2O);
   }
 
   const ceilingCmH2O = alarmLimits.highPressureCmH2O - PRVC_CEILING_MARGIN_CMH2O - settings.peepCmH2O;

@@ -72,7 +72,7 @@ export class Ventilator {
     if (this.phase === 'exp') this.scheduleNextBreath();
   }
 
-  beginInspiration(previousInspiredMl: number): void {
+  beginInspiration(previousInspiredMl: number | null): void {
     this.plan = this.planBreath(this.getTiming(), previousInspiredMl);
     this.phase = 'insp';
     this.startTick = this.tick;
@@ -134,7 +134,7 @@ export class Ventilator {
     }
   }
 
-  private planBreath(previous: BreathTiming, previousInspiredMl: number): BreathPlan {
+  private planBreath(previous: BreathTiming, previousInspiredMl: number | null): BreathPlan {
     const request = { tick: this.tick, isTriggered: this.isTriggerPending, previous, previousInspiredMl };
     return MODE_RULES[this.scenario.settings.mode].planBreath(this.scenario, request);
   }

@@ -1,0 +1,44 @@
+import { advanceUntil, getReadouts, loadPatient } from '@test/simulation';
+
+import { computeOxygenSaturation } from './gas-exchange';
+
+it.each([
+  [26.86, 0.5],
+  [40, 0.75],
+  [60, 0.91],
+])('gives PO2 %d mmHg a saturation of %d', (po2MmHg, expected) => {
+  expect(computeOxygenSaturation(po2MmHg)).toBeCloseTo(expected);
+});
+
+it('moves PaO2 63% of the way to its target in 30 s', () => {
+  const simulation = loadPatient('healthy-passive');
+  simulation.applySettings({ fio2: 1 });
+  simulation.advanceSeconds(1);
+  const initialGap = simulation.getTargetVitals().pao2 - getReadouts(simulation).pao2;
+
+  simulation.advanceSeconds(30);
+
+  expect((simulation.getTargetVitals().pao2 - getReadouts(simulation).pao2) / initialGap).toBeCloseTo(Math.exp(-1));
+});
+
+it('limits the rise of PaCO2 to 1 mmHg a second', () => {
+  const simulation = loadPatient('healthy-passive');
+  simulation.applySettings({ tidalVolumeMl: 50 });
+  advanceUntil(simulation, () => simulation.getTargetVitals().paco2 === 120);
+  const initialPaco2 = getReadouts(simulation).paco2;
+
+  simulation.advanceSeconds(10);
+
+  expect(getReadouts(simulation).paco2 - initialPaco2).toBeCloseTo(10);
+});
+
+it('reports the target of a gas before the gas reaches it', () => {
+  const simulation = loadPatient('healthy-passive');
+  simulation.applySettings({ rateBpm: 20 });
+  simulation.advanceSeconds(35);
+  const targetPaco2 = simulation.getTargetVitals().paco2;
+
+  simulation.advanceSeconds(300);
+
+  expect(getReadouts(simulation).paco2).toBeCloseTo(targetPaco2);
+});
