@@ -48,7 +48,8 @@ export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: 
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" lacks the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label="Cursor"
         aria-valuemin={0}
         aria-valuemax={lastIndex}

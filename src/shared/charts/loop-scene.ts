@@ -1,6 +1,6 @@
 import type { SeriesStyle } from './lane';
 import { layOutLoops, type LoopAxes, type LoopLayout } from './loop-layout';
-import type { Plot } from './plot';
+import { projectPoint, type Plot } from './plot';
 import { buildLoopPoints } from './points';
 import { FILL_OPACITY, SECONDARY_TRACE_WIDTH, TRACE_WIDTH, type Point, type Shape, type Size } from './scene';
 
