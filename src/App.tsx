@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DisclaimerGate } from '@/modules/disclaimer';
+import { MainSessionProvider } from '@/modules/simulator';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { AppVersionContext } from '@/shared/app-version';
 import { colors, fontFamilies } from '@/shared/theme';
@@ -44,7 +45,9 @@ export function App({ store, appVersion }: AppProps): ReactElement {
             <AppVersionContext value={appVersion}>
               <ErrorBoundary>
                 <DisclaimerGate>
-                  <RootNavigator />
+                  <MainSessionProvider>
+                    <RootNavigator />
+                  </MainSessionProvider>
                 </DisclaimerGate>
               </ErrorBoundary>
             </AppVersionContext>

@@ -1,1 +1,2 @@
 export { PatientList } from './components/PatientList';
+export { PatientPickerScreen } from './screens/PatientPickerScreen';

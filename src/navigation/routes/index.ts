@@ -1,5 +1,6 @@
 import { COMPARE_ROUTES } from './compare-routes';
 import { LEARN_ROUTES } from './learn-routes';
+import { PATIENTS_ROUTES } from './patients-routes';
 import { PROGRESS_ROUTES } from './progress-routes';
 import { SETTINGS_ROUTES } from './settings-routes';
 import { SIMULATOR_ROUTES } from './simulator-routes';
@@ -11,6 +12,7 @@ const ROUTES = [
   ...TUTORIALS_ROUTES,
   ...LEARN_ROUTES,
   ...PROGRESS_ROUTES,
+  ...PATIENTS_ROUTES,
   ...COMPARE_ROUTES,
   ...SETTINGS_ROUTES,
 ];

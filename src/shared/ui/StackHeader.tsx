@@ -16,11 +16,13 @@ type StackHeaderProps = {
 export function StackHeader({ title, action }: StackHeaderProps): ReactElement {
   const navigation = useRootNavigation();
 
+  function leaveScreen(): void {
+    // A second tap during the transition would pop the screen beneath as well.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
-    <HeaderBar
-      leading={<IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />}
-      trailing={action}
-    >
+    <HeaderBar leading={<IconButton icon="chevron-left" label="Back" onPress={leaveScreen} />} trailing={action}>
       <Typography role="heading" variant="heading" numberOfLines={1} maxFontScale={fontScaleLimits.compact}>
         {title}
       </Typography>
