@@ -85,8 +85,10 @@ export function describeSettingsError(error: SettingsError): string {
       const { key, min, max } = error;
       return `${SETTINGS[key].name} must be between ${formatSetting(key, min)} and ${formatSettingWithUnit(key, max)}.`;
     }
-    case 'inspTimeExceedsPeriod':
-      return `No time to breathe out: Ti must be shorter than the ${roundToPrecision(error.periodS, 2)} s breath.`;
+    case 'inspTimeExceedsPeriod': {
+      const rateText = formatSetting('rateBpm', 60 / error.periodS);
+      return `No time to breathe out: at rate ${rateText}, Ti must be under ${roundToPrecision(error.periodS, 2)} s.`;
+    }
     case 'pHighNotAbovePLow':
       return 'P high must stay above P low.';
   }

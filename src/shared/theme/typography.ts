@@ -30,6 +30,7 @@ export const textStyles = {
   },
   tabLabel: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
   axis: { fontFamily: fontFamilies.medium, fontSize: 10, lineHeight: 12 },
+  settingValue: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 20, fontVariant: ['tabular-nums'] },
   readoutSmall: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20, fontVariant: ['tabular-nums'] },
   readout: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
   readoutLarge: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 38, fontVariant: ['tabular-nums'] },

@@ -1,0 +1,8 @@
+import type { CompleteSettings, PatientProfile, SettingsError, VentSettings } from '@/engine';
+
+export type ControlProps = {
+  patient: PatientProfile;
+  settings: CompleteSettings;
+  /** Returns the reason if it rejects `changes`, in which case `settings` must stay as they are. */
+  onChange: (changes: Partial<VentSettings>) => SettingsError | null;
+};
