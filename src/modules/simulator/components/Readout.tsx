@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type Insets, type ViewStyle } from 'react-native';
 
-import type { MetricKey } from '@/engine';
+import type { ExplainedMetricKey } from '@/content/readouts';
 import { space, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -11,7 +11,7 @@ import { useReadout } from './use-readout';
 
 export type ReadoutVariant = 'regular' | 'dense' | 'inline';
 
-type ReadoutProps = { metric: MetricKey; variant?: ReadoutVariant };
+type ReadoutProps = { metric: ExplainedMetricKey; variant?: ReadoutVariant };
 
 type ReadoutStyle = { frame: ViewStyle; labelVariant: TextVariant; valueVariant: TextVariant; hitSlop: Insets };
 
@@ -39,9 +39,19 @@ const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
 /** A live number on the panel, which takes an equal share of its row. A tap explains it. */
 export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactElement {
   const session = useSession();
-  const { label, text, unit, isEstimated, valueColor, labelColor, backgroundColor, accessibilityLabel } =
-    useReadout(metric);
+  const {
+    label,
+    text,
+    unit,
+    isEstimated,
+    patientRateBpm,
+    valueColor,
+    labelColor,
+    backgroundColor,
+    accessibilityLabel,
+  } = useReadout(metric);
   const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
+  const suffixes = [variant === 'regular' && unit, patientRateBpm !== null && `pt ${patientRateBpm}`].filter(Boolean);
 
   return (
     <Touchable
@@ -58,9 +68,9 @@ export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactEle
         <FittedText variant={valueVariant} color={valueColor} style={styles.value}>
           {text}
         </FittedText>
-        {variant === 'regular' && (
+        {suffixes.length > 0 && (
           <FittedText variant="axis" color={labelColor}>
-            {unit}
+            {suffixes.join(' ')}
           </FittedText>
         )}
       </View>

@@ -11,6 +11,8 @@ export type ReadoutDisplay = {
   unit: string;
   /** Pplat of a breath with patient effort. */
   isEstimated: boolean;
+  /** Accompanies total RR in a patient who makes efforts. Otherwise null. */
+  patientRateBpm: number | null;
   highlight: AlarmPriority | null;
   /** The trace colour, or the text colour of the highlight. */
   valueColor: string;
@@ -30,20 +32,29 @@ export function useReadout(metric: MetricKey): ReadoutDisplay {
   const text = useSessionState(({ snapshot }) => formatMetric(metric, snapshot.readouts[metric], co2Unit));
   const highlight = useSessionState(({ snapshot }) => getHighlight(snapshot, metric));
   const isEstimated = useSessionState(({ snapshot }) => metric === 'pplat' && snapshot.readouts.isPplatEstimated);
+  const patient = useSessionState(({ snapshot }) => snapshot.scenario.patient);
 
+  const patientRateBpm = metric === 'totalRate' && patient.spontaneous ? patient.spontRateBpm : null;
   const { label, color } = METRICS[metric];
   const unit = getMetricUnit(metric, co2Unit);
   const highlightColors = highlight === null ? undefined : alarmColors[highlight];
   const spokenValue = text === MISSING_VALUE_TEXT ? 'no reading' : appendUnit(text, unit);
+  const spokenParts = [
+    `${label} ${spokenValue}`,
+    isEstimated && 'estimated',
+    patientRateBpm !== null && `patient’s own rate ${patientRateBpm}`,
+    highlight !== null && 'alert',
+  ];
   return {
     label,
     text,
     unit,
     isEstimated,
+    patientRateBpm,
     highlight,
     valueColor: highlightColors?.text ?? color,
     labelColor: highlightColors?.text ?? panelColors.label,
     backgroundColor: highlightColors?.fill,
-    accessibilityLabel: `${label} ${spokenValue}${isEstimated ? ', estimated' : ''}${highlight ? ', alert' : ''}`,
+    accessibilityLabel: spokenParts.filter(Boolean).join(', '),
   };
 }

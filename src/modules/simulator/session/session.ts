@@ -1,13 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import {
-  createScenario,
-  loadSimulation,
-  type MetricKey,
-  type Scenario,
-  type SimState,
-  type Simulation,
-} from '@/engine';
+import type { ExplainedMetricKey } from '@/content/readouts';
+import { createScenario, loadSimulation, type Scenario, type SimState, type Simulation } from '@/engine';
 
 export type SimulatorView = 'ventilator' | 'bedside';
 
@@ -28,8 +22,9 @@ export type SessionState = Readonly<{
   isEffortOverlayVisible: boolean;
   /** A breath held on the loops while the settings change. */
   referenceLoop: BreathSamples | null;
+  isAlarmSheetOpen: boolean;
   /** The readout whose explanation sheet is open. */
-  explainedMetric: MetricKey | null;
+  explainedMetric: ExplainedMetricKey | null;
 }>;
 
 type EngineCommands = Pick<
@@ -46,7 +41,7 @@ type EngineCommands = Pick<
 /** A read-only zustand store and the commands that change it. */
 export type SimulatorSession = Omit<StoreApi<SessionState>, 'setState'> &
   EngineCommands & {
-    /** Starts `scenario` at steady state, unfrozen. Throws a RangeError if it is invalid. */
+    /** Starts `scenario` at steady state, unfrozen and with no sheet open. Throws a RangeError if it is invalid. */
     loadScenario(scenario: Scenario): void;
     /** Loads the current patient on default settings and alarm limits. */
     resetPatient(): void;
@@ -57,14 +52,22 @@ export type SimulatorSession = Omit<StoreApi<SessionState>, 'setState'> &
     setRunning(isRunning: boolean): void;
     setEffortOverlayVisible(isVisible: boolean): void;
     setReferenceLoop(loop: BreathSamples | null): void;
-    setExplainedMetric(metric: MetricKey | null): void;
+    setAlarmSheetOpen(isOpen: boolean): void;
+    setExplainedMetric(metric: ExplainedMetricKey | null): void;
   };
 
-type LoadedState = Pick<SessionState, 'simulation' | 'snapshot' | 'isFrozen' | 'referenceLoop' | 'explainedMetric'>;
+type LoadedState = Omit<SessionState, 'view' | 'panelTab' | 'isRunning' | 'isEffortOverlayVisible'>;
 
 function createLoadedState(scenario: Scenario): LoadedState {
   const simulation = loadSimulation(scenario, { hasBedsideSignals: true });
-  return { simulation, snapshot: simulation.getState(), isFrozen: false, referenceLoop: null, explainedMetric: null };
+  return {
+    simulation,
+    snapshot: simulation.getState(),
+    isFrozen: false,
+    referenceLoop: null,
+    isAlarmSheetOpen: false,
+    explainedMetric: null,
+  };
 }
 
 export function createSimulatorSession(initialScenario: Scenario): SimulatorSession {
@@ -104,6 +107,7 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     setRunning: (isRunning) => setState({ isRunning }),
     setEffortOverlayVisible: (isEffortOverlayVisible) => setState({ isEffortOverlayVisible }),
     setReferenceLoop: (referenceLoop) => setState({ referenceLoop }),
+    setAlarmSheetOpen: (isAlarmSheetOpen) => setState({ isAlarmSheetOpen }),
     setExplainedMetric: (explainedMetric) => setState({ explainedMetric }),
   };
 }

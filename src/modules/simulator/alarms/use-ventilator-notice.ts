@@ -1,0 +1,8 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useSessionState } from '../session/SessionProvider';
+import { getVentilatorNotice, type VentilatorNotice } from './alarm-text';
+
+export function useVentilatorNotice(): VentilatorNotice | null {
+  return useSessionState(useShallow((state) => getVentilatorNotice(state.snapshot)));
+}
