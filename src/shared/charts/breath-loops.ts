@@ -42,7 +42,7 @@ export function createReferenceBreath(samples: BreathSamples): LoopBreath {
   return { samples, color: traceColors.reference, variant: 'dashed' };
 }
 
-function fitBreathScales(breaths: readonly LoopBreath[]): Record<BreathChannel, Scale> {
+export function fitBreathScales(breaths: readonly { samples: BreathSamples }[]): Record<BreathChannel, Scale> {
   return mapBreathChannels((channel) =>
     getChannelFormat(channel).fitScale(computeExtent(...breaths.map(({ samples }) => samples[channel]))),
   );

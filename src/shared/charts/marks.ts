@@ -1,3 +1,5 @@
+import { clamp } from '@/engine';
+
 import { projectX, type Plot } from './plot';
 import { TRACE_WIDTH, type Point, type Shape } from './scene';
 
@@ -8,7 +10,7 @@ export type MarkSet = { name: string; symbol: MarkSymbol; color: string; indexes
 
 export const MARK_ROW_HEIGHT = 8;
 
-export const MARK_RADIUS = 3.25;
+const MARK_RADIUS = 3.25;
 
 export const MARK_GLYPHS: Record<MarkSymbol, string> = { triangle: '▲', cross: '×', diamond: '◆' };
 
@@ -26,7 +28,7 @@ export function buildMarkShapes({ symbol, color, indexes }: MarkSet, plot: Plot)
   const centerY = plot.y + plot.height + MARK_CENTER_OFFSET;
   return indexes.flatMap((index) =>
     MARK_OUTLINES[symbol].map((outline): Shape => {
-      const centerX = projectX(plot, index);
+      const centerX = clamp(projectX(plot, index), plot.x + MARK_RADIUS, plot.x + plot.width - MARK_RADIUS);
       const points = outline.map(([x, y]): Point => ({ x: centerX + x * MARK_RADIUS, y: centerY + y * MARK_RADIUS }));
       return points.length > 2 ? { kind: 'area', points, color } : { kind: 'line', points, color, width: TRACE_WIDTH };
     }),

@@ -66,6 +66,6 @@ export function buildLoopPoints(xValues: ArrayLike<number>, yValues: ArrayLike<n
   return points;
 }
 
-function computeDistance(from: Point, to: Point): number {
+export function computeDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }

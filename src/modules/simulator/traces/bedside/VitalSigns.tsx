@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { ExplainedMetricKey } from '@/content/readouts';
+import { MIN_TOUCH_TARGET, panelColors, space, type TextVariant } from '@/shared/theme';
+import { FittedText } from '@/shared/ui/FittedText';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { useReadout, type ReadoutDisplay } from '../../components/use-readout';
+import { useSession } from '../../session/SessionProvider';
+
+/** The columns have one number beside each trace. */
+export type VitalSignsVariant = 'row' | 'compactColumn' | 'column' | 'largeColumn';
+
+type VariantStyle = { frame: ViewStyle; valueVariant: TextVariant; pressureVariant: TextVariant; isUnitBelow: boolean };
+
+type VitalSignProps = {
+  metric: ExplainedMetricKey;
+  display: ReadoutDisplay;
+  variant: VitalSignsVariant;
+};
+
+/** Each column is as wide as "188/105" in its `pressureVariant`. */
+const VARIANTS: Record<VitalSignsVariant, VariantStyle> = {
+  row: {
+    frame: { flexDirection: 'row', paddingLeft: 6, paddingTop: space.xs, borderTopWidth: 1 },
+    valueVariant: 'readout',
+    pressureVariant: 'readout',
+    isUnitBelow: false,
+  },
+  compactColumn: {
+    frame: { width: 108 },
+    valueVariant: 'readoutMedium',
+    pressureVariant: 'readout',
+    isUnitBelow: false,
+  },
+  column: { frame: { width: 128 }, valueVariant: 'readoutLarge', pressureVariant: 'readoutMedium', isUnitBelow: true },
+  largeColumn: {
+    frame: { width: 166 },
+    valueVariant: 'readoutExtraLarge',
+    pressureVariant: 'readoutLarge',
+    isUnitBelow: true,
+  },
+};
+
+export function VitalSigns({ variant }: { variant: VitalSignsVariant }): ReactElement {
+  const heartRate = useReadout('hr');
+  const systolic = useReadout('sys');
+  const diastolic = useReadout('dia');
+  const mean = useReadout('meanBp');
+  const saturation = useReadout('spo2');
+  const endTidalCo2 = useReadout('etco2');
+  const bloodPressure: ReadoutDisplay = {
+    ...mean,
+    label: 'BP',
+    text: `${systolic.text}/${diastolic.text}`,
+    unit: `(${mean.text})`,
+    accessibilityLabel: `BP ${systolic.text} over ${diastolic.text}, ${mean.accessibilityLabel}`,
+  };
+
+  return (
+    <View style={[styles.frame, VARIANTS[variant].frame]}>
+      <VitalSign metric="hr" display={heartRate} variant={variant} />
+      <VitalSign metric="meanBp" display={bloodPressure} variant={variant} />
+      <VitalSign metric="spo2" display={saturation} variant={variant} />
+      <VitalSign metric="etco2" display={endTidalCo2} variant={variant} />
+    </View>
+  );
+}
+
+function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
+  const session = useSession();
+  const { label, text, unit, valueColor, backgroundColor, accessibilityLabel } = display;
+  const { valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
+  const isPressure = metric === 'meanBp';
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      accessibilityHint="Explains this number"
+      onPress={() => session.setExplainedMetric(metric)}
+      style={[
+        styles.cell,
+        variant === 'row' && (isPressure ? styles.wideRowCell : styles.rowCell),
+        { backgroundColor },
+      ]}
+    >
+      <FittedText variant="tabLabel" color={valueColor}>
+        {isUnitBelow ? label : `${label} ${unit}`}
+      </FittedText>
+      {/* These numbers are already larger than body text at the largest font scale, and their cell cannot grow. */}
+      <FittedText variant={isPressure ? pressureVariant : valueVariant} color={valueColor} maxFontScale={1}>
+        {text}
+      </FittedText>
+      {isUnitBelow && (
+        <FittedText variant="tabLabel" color={valueColor}>
+          {unit}
+        </FittedText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 2, paddingRight: 6, paddingBottom: space.xs, borderColor: panelColors.grid },
+  cell: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: 6, borderRadius: space.sm },
+  rowCell: { alignItems: 'flex-start', minHeight: MIN_TOUCH_TARGET },
+  wideRowCell: { alignItems: 'flex-start', flex: 1.3 },
+});

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { alarmColors, MIN_TOUCH_TARGET, panelColors, space } from '@/shared/theme';
+import { FittedText } from '@/shared/ui/FittedText';
+import { Icon } from '@/shared/ui/Icon';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Touchable } from '@/shared/ui/Touchable';
+
+import { BREATH_KIND_TEXTS, BREATH_STATUS_TEXTS, FINDING_TEXTS } from './breath-texts';
+import { BreathSheet } from './BreathSheet';
+import { findBreathAt, type FrozenBreath } from './frozen-breaths';
+
+type BreathSelectorProps = {
+  breaths: readonly FrozenBreath[];
+  cursorIndex: number;
+  onMoveCursor: (index: number) => void;
+};
+
+/** Names the breath under the cursor, and moves the cursor to its neighbours. */
+export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSelectorProps): ReactElement {
+  const breath = findBreathAt(breaths, cursorIndex);
+  const previousBreath = breaths.findLast(({ endIndex }) => endIndex <= cursorIndex);
+  const nextBreath = breaths.find(({ startIndex }) => startIndex > cursorIndex);
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label="Previous breath"
+        variant="plain"
+        color={panelColors.text}
+        disabled={!previousBreath}
+        onPress={() => previousBreath && onMoveCursor(previousBreath.peakIndex)}
+      />
+      {breath ? (
+        <BreathLabel breath={breath} position={`Breath ${breaths.indexOf(breath) + 1} of ${breaths.length}`} />
+      ) : (
+        <View accessible style={styles.label}>
+          <FittedText variant="label" color={panelColors.text}>
+            {breaths.length === 0 ? 'No breath on screen' : 'No breath at the cursor'}
+          </FittedText>
+          <FittedText variant="tabLabel" color={panelColors.label}>
+            The ventilator measured no flow
+          </FittedText>
+        </View>
+      )}
+      <IconButton
+        icon="chevron-right"
+        label="Next breath"
+        variant="plain"
+        color={panelColors.text}
+        disabled={!nextBreath}
+        onPress={() => nextBreath && onMoveCursor(nextBreath.peakIndex)}
+      />
+    </View>
+  );
+}
+
+function BreathLabel({ breath, position }: { breath: FrozenBreath; position: string }): ReactElement {
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const findingNames = breath.findings.map((finding) => FINDING_TEXTS[finding].name).join(' · ');
+
+  return (
+    <>
+      <Touchable accessibilityHint="Explains this breath" onPress={() => setSheetOpen(true)} style={styles.label}>
+        <View style={styles.titleRow}>
+          <FittedText variant="label" color={panelColors.text}>
+            {position} · {BREATH_KIND_TEXTS[breath.kind].name.toLowerCase()}
+          </FittedText>
+          <Icon name="information-outline" size={15} color={panelColors.label} />
+        </View>
+        <FittedText
+          variant="tabLabel"
+          align="center"
+          numberOfLines={2}
+          color={findingNames ? alarmColors.medium.fill : panelColors.label}
+        >
+          {findingNames || BREATH_STATUS_TEXTS[breath.status].summary}
+        </FittedText>
+      </Touchable>
+      <BreathSheet breath={breath} subtitle={position} visible={isSheetOpen} onClose={() => setSheetOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  label: { flex: 1, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

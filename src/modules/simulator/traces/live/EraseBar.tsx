@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { getGridLines, type Plot } from '@/shared/charts/plot';
+import { getMarkRowHeight } from '@/shared/charts/waveform-layout';
+import { panelColors } from '@/shared/theme';
+
+import type { LaneTemplate } from '../lane-templates';
+import { MAX_LAG_TICKS } from './display-clock';
+
+type EraseBarProps = { lane: LaneTemplate; plot: Plot; displayTick: SharedValue<number> };
+
+/** Covers the stroke of a trace that runs along an edge of the plot. */
+const MARGIN = 1;
+
+/**
+ * Hides the samples that are newer than `displayTick`, and the seam behind them. It is a view above the canvas, so a
+ * frame costs one translation and the canvas redraws only when samples arrive. It carries its own piece of the grid.
+ */
+export function EraseBar({ lane, plot, displayTick }: EraseBarProps): ReactElement {
+  const sampleCount = plot.xScale.max;
+  const sampleSpacing = plot.width / sampleCount;
+  const top = plot.y - MARGIN;
+  const height = plot.height + getMarkRowHeight(lane) + 2 * MARGIN;
+  const width = MAX_LAG_TICKS * sampleSpacing + MARGIN;
+  const gridLines = lane.isValueAxisHidden ? [] : getGridLines(plot);
+
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: ((displayTick.get() + sampleCount) % sampleCount) * sampleSpacing }],
+  }));
+
+  return (
+    <View style={[styles.track, { left: plot.x - MARGIN, top, width: plot.width + 2 * MARGIN, height }]}>
+      {/* The first bar enters on the left as the second leaves on the right. */}
+      <Animated.View
+        testID={`erase-bar-${lane.channel}`}
+        style={[styles.barPair, { left: MARGIN - plot.width, width: plot.width + width, height }, positionStyle]}
+      >
+        {['entering', 'leaving'].map((key) => (
+          <View key={key} style={[styles.bar, { width }]}>
+            {gridLines.map(({ value, y, color }) => (
+              <View key={value} style={[styles.gridLine, { top: y - top, backgroundColor: color }]} />
+            ))}
+          </View>
+        ))}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  barPair: { position: 'absolute', flexDirection: 'row', justifyContent: 'space-between' },
+  bar: { backgroundColor: panelColors.background },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: 1, marginTop: -0.5 },
+});

@@ -1,0 +1,49 @@
+import {
+  BREATH_LOOPS,
+  mapBreathChannels,
+  readBreathSamples,
+  type BreathSamples,
+  type LoopBreath,
+} from '@/shared/charts/breath-loops';
+import { projectPoint, type Plot } from '@/shared/charts/plot';
+import type { Point } from '@/shared/charts/scene';
+
+import type { TraceSource } from '../lane-templates';
+import { MAX_LAG_TICKS } from './display-clock';
+
+const PREVIOUS_BREATH_OPACITY = 0.5;
+
+/** The last breath completed before `tick`, or null if its measurements are void or no longer buffered. */
+export function readLastWholeBreath({ simulation, snapshot }: TraceSource, tick: number): BreathSamples | null {
+  const breath = snapshot.breaths.findLast(({ endTick }) => endTick < tick);
+  const isDisconnected = snapshot.activeAlarms.some(({ type }) => type === 'disconnect');
+  if (!breath || breath.wasDisconnected || isDisconnected || breath.startTick <= simulation.samples.oldestTick) {
+    return null;
+  }
+  return readBreathSamples(simulation.samples, breath.startTick, breath.endTick);
+}
+
+/** The last whole breath, and the current one up to the first point of `buildLoopTails`. */
+export function readLiveBreaths(source: TraceSource): LoopBreath[] {
+  const { simulation, snapshot } = source;
+  const endTick = snapshot.tick - MAX_LAG_TICKS;
+  const startTick = snapshot.breaths.findLast((breath) => breath.endTick < endTick)?.endTick ?? 0;
+  const wholeBreath = readLastWholeBreath(source, endTick);
+
+  const breaths: LoopBreath[] = [];
+  if (wholeBreath) breaths.push({ samples: wholeBreath, variant: 'filled', strokeOpacity: PREVIOUS_BREATH_OPACITY });
+  if (startTick > simulation.samples.oldestTick) {
+    breaths.push({ samples: readBreathSamples(simulation.samples, startTick, endTick), variant: 'line' });
+  }
+  return breaths;
+}
+
+/** For each loop, one point a tick for the newest samples, which the UI thread reveals frame by frame. */
+export function buildLoopTails({ simulation, snapshot: { tick } }: TraceSource, plots: readonly Plot[]): Point[][] {
+  const samples = mapBreathChannels((channel) => simulation.samples.readRange(channel, tick - MAX_LAG_TICKS - 1, tick));
+  return BREATH_LOOPS.map(({ xChannel, yChannel }, loopIndex) =>
+    Array.from(samples[xChannel], (xValue, index) =>
+      projectPoint(plots[loopIndex]!, xValue, samples[yChannel][index]!),
+    ),
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import type { SessionState } from '../../session/session';
+import { useSession, useSessionState } from '../../session/SessionProvider';
+import { advanceDisplayTick, countPlayedTicks, TARGET_LAG_TICKS } from './display-clock';
+
+/**
+ * Calls `draw` on every change of the session, without a render. `playedTicks` counts the ticks played since the chart
+ * appeared, up to the newest sample. Returns the same count, fractional, up to the sample on display in this frame.
+ */
+export function useDisplayClock(draw: (state: SessionState, playedTicks: number) => void): SharedValue<number> {
+  const session = useSession();
+  const isRunning = useSessionState((state) => state.isRunning);
+  const playedTicksRef = useRef(0);
+  const newestTick = useSharedValue(0);
+  const displayTick = useSharedValue(-TARGET_LAG_TICKS);
+
+  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+    displayTick.set(advanceDisplayTick(displayTick.get(), newestTick.get(), timeSincePreviousFrame ?? 0));
+  }, false);
+  useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
+
+  useLayoutEffect(() => {
+    draw(session.getState(), playedTicksRef.current);
+    return session.subscribe((state, previousState) => {
+      playedTicksRef.current += countPlayedTicks(previousState.snapshot.tick, state.snapshot.tick);
+      draw(state, playedTicksRef.current);
+      newestTick.set(playedTicksRef.current);
+    });
+  }, [draw, newestTick, session]);
+
+  return displayTick;
+}
