@@ -1,13 +1,16 @@
 import type { Target, TutorialStep } from '@/content/tutorials';
-import { convertSecondsToTicks, type SimState } from '@/engine';
+import { convertSecondsToTicks, type Readouts, type SimState } from '@/engine';
 import { roundMetric } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
+import { forecastReadouts } from './forecast';
+import { getMeasuredBreaths, type LastChange } from './last-change';
 import type { Observation } from './observation';
-import { getSettledValues, isResponseMeasured, projectChange, type PatientResponse } from './response';
 
 /** Longer than the slowest acceptable breath, 7.5 s, with both holds in it. */
 const NO_BREATH_TICKS = convertSecondsToTicks(12);
+/** Every transient is over by then. Missed efforts can persist in a pattern other than the forecast one. */
+const FORECAST_VALIDITY_TICKS = convertSecondsToTicks(90);
 
 export type MissDirection = 'tooHigh' | 'tooLow';
 
@@ -44,16 +47,18 @@ export function compareWithTarget(target: Target, value: number, co2Unit: Co2Uni
   return null;
 }
 
-function assessTarget(target: Target, response: PatientResponse, observation: Observation): TargetAssessment {
-  const value = observation.state.readouts[target.metric];
+function assessTarget(target: Target, forecast: readonly Readouts[], observation: Observation): TargetAssessment {
+  const { state, targetVitals, co2Unit } = observation;
+  const value = state.readouts[target.metric];
   if (value === null) return { target, value, status: 'tooLow', missDirection: 'tooLow' };
 
-  const settledValue = getSettledValues(observation)[target.metric];
-  const projectedValue = Math.max(0, settledValue + projectChange(response, target.metric));
-  const liveMiss = compareWithTarget(target, value, observation.co2Unit);
-  const settledMiss = compareWithTarget(target, settledValue, observation.co2Unit);
-  const projectedMiss = compareWithTarget(target, projectedValue, observation.co2Unit);
-  const missDirection = settledMiss === projectedMiss ? settledMiss : null;
+  const settledValue = { ...state.readouts, ...targetVitals }[target.metric];
+  const liveMiss = compareWithTarget(target, value, co2Unit);
+  const settledMiss = compareWithTarget(target, settledValue, co2Unit);
+  const isTransient =
+    forecast.length > 0 &&
+    forecast.every((readouts) => compareWithTarget(target, readouts[target.metric] ?? 0, co2Unit) !== settledMiss);
+  const missDirection = isTransient ? null : settledMiss;
 
   if (liveMiss !== settledMiss) {
     return { target, value, status: settledValue > value ? 'rising' : 'falling', missDirection };
@@ -64,24 +69,29 @@ function assessTarget(target: Target, response: PatientResponse, observation: Ob
   return { target, value, status: missDirection ?? 'met', missDirection };
 }
 
-function findBlocker({ requiredMode }: TutorialStep, response: PatientResponse, state: SimState): Blocker | null {
+function findBlocker({ requiredMode }: TutorialStep, lastChange: LastChange, state: SimState): Blocker | null {
   if (state.untreatedComplication !== null) return 'untreatedComplication';
   if (requiredMode !== undefined && state.scenario.settings.mode !== requiredMode) return 'wrongMode';
-  if (state.tick - Math.max(state.currentBreathStartTick, response.changeTick) > NO_BREATH_TICKS) return 'noBreaths';
+  if (state.tick - Math.max(state.currentBreathStartTick, lastChange.tick) > NO_BREATH_TICKS) return 'noBreaths';
   return state.isBackupActive ? 'backupVentilation' : null;
 }
 
 export function assessStep(
   step: TutorialStep,
   safetyLimits: readonly Target[],
-  response: PatientResponse,
+  lastChange: LastChange,
   observation: Observation,
 ): StepAssessment {
-  const isMeasured = isResponseMeasured(response);
-  const blocker = findBlocker(step, response, observation.state);
-  const targets = step.targets.map((target) => assessTarget(target, response, observation));
+  const { state } = observation;
+  const isMeasured = getMeasuredBreaths(state, lastChange.tick).length > 0;
+  // Waiting for a whole breath also keeps a held stepper from running a forecast for each value.
+  const isSettling =
+    isMeasured && state.untreatedComplication === null && state.tick - lastChange.tick < FORECAST_VALIDITY_TICKS;
+  const forecast = isSettling ? forecastReadouts(state.scenario) : [];
+  const blocker = findBlocker(step, lastChange, state);
+  const targets = step.targets.map((target) => assessTarget(target, forecast, observation));
   const safetyViolations = safetyLimits
-    .map((limit) => assessTarget(limit, response, observation))
+    .map((limit) => assessTarget(limit, forecast, observation))
     .filter(({ missDirection }) => isMeasured && missDirection !== null);
   const findings = { targets, safetyViolations, blocker };
 

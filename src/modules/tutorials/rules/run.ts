@@ -2,14 +2,8 @@ import type { Tutorial, TutorialStep } from '@/content/tutorials';
 import { convertSecondsToTicks, TICKS_PER_SECOND } from '@/engine';
 
 import { assessStep, getSafetyLimits, type StepAssessment } from './assessment';
+import { createInitialChange, detectChange, getMeasuredBreaths, type LastChange } from './last-change';
 import type { Observation } from './observation';
-import {
-  createSteadyResponse,
-  getMeasuredBreaths,
-  hasInputChanged,
-  updateResponse,
-  type PatientResponse,
-} from './response';
 import { computePassPoints } from './scoring';
 
 export const REQUIRED_BREATH_COUNT = 5;
@@ -40,15 +34,15 @@ export type TutorialRun = Readonly<{
   /** Points for each passed or skipped step. */
   stepScores: readonly number[];
   deadlineTick: number;
-  /** Breaths that began earlier than this, or than `response.changeTick`, do not count. */
+  /** Breaths that began earlier than this, or than `lastChange.tick`, do not count. */
   clockStartTick: number;
   /** The end of the latest breath that was judged. */
   judgedTick: number;
-  response: PatientResponse;
+  lastChange: LastChange;
   observation: Observation;
 }>;
 
-type StepContext = Pick<TutorialRun, 'tutorial' | 'stepIndex' | 'isHintUsed' | 'stepScores' | 'response'>;
+type StepContext = Pick<TutorialRun, 'tutorial' | 'stepIndex' | 'isHintUsed' | 'stepScores' | 'lastChange'>;
 
 function startClock(context: StepContext, observation: Observation): TutorialRun {
   const { tutorial, stepIndex } = context;
@@ -56,26 +50,26 @@ function startClock(context: StepContext, observation: Observation): TutorialRun
   if (step === undefined) throw new RangeError(`Tutorial "${tutorial.id}" has no stepIndex ${stepIndex}`);
 
   const { tick } = observation.state;
-  const response = updateResponse(context.response, observation);
+  const lastChange = detectChange(context.lastChange, observation.state);
   return {
     ...context,
     step,
     phase: 'working',
-    assessment: assessStep(step, getSafetyLimits(tutorial.steps, stepIndex), response, observation),
+    assessment: assessStep(step, getSafetyLimits(tutorial.steps, stepIndex), lastChange, observation),
     heldBreathCount: 0,
     remainingS: STEP_TIMEOUT_S,
     deadlineTick: tick + convertSecondsToTicks(STEP_TIMEOUT_S),
     clockStartTick: tick,
     judgedTick: tick,
-    response,
+    lastChange,
     observation,
   };
 }
 
 /** `observation` must be of a simulation that has just loaded `createTutorialScenario(tutorial)`. */
 export function startRun(tutorial: Tutorial, observation: Observation): TutorialRun {
-  const response = createSteadyResponse(observation);
-  return startClock({ tutorial, stepIndex: 0, isHintUsed: false, stepScores: [], response }, observation);
+  const lastChange = createInitialChange(observation.state);
+  return startClock({ tutorial, stepIndex: 0, isHintUsed: false, stepScores: [], lastChange }, observation);
 }
 
 export function isClockRunning({ phase }: TutorialRun): boolean {
@@ -102,13 +96,13 @@ function resolvePhase(run: TutorialRun): TutorialRun {
  */
 export function updateRun(run: TutorialRun, observation: Observation): TutorialRun {
   const { state, co2Unit } = observation;
-  const hasChanged = hasInputChanged(run.response, state);
+  const lastChange = detectChange(run.lastChange, state);
+  const hasChanged = lastChange !== run.lastChange;
   const isCurrent = state.readouts === run.observation.state.readouts && co2Unit === run.observation.co2Unit;
   if (!isClockRunning(run) || (isCurrent && !hasChanged)) return run;
 
-  const response = updateResponse(run.response, observation);
-  const assessment = assessStep(run.step, getSafetyLimits(run.tutorial.steps, run.stepIndex), response, observation);
-  const newBreaths = getMeasuredBreaths(state, Math.max(run.clockStartTick, response.changeTick)).filter(
+  const assessment = assessStep(run.step, getSafetyLimits(run.tutorial.steps, run.stepIndex), lastChange, observation);
+  const newBreaths = getMeasuredBreaths(state, Math.max(run.clockStartTick, lastChange.tick)).filter(
     ({ endTick }) => endTick > run.judgedTick,
   );
   const isStreakIntact = !hasChanged && assessment.verdict === 'onTarget';
@@ -119,7 +113,7 @@ export function updateRun(run: TutorialRun, observation: Observation): TutorialR
     heldBreathCount: isStreakIntact ? Math.min(REQUIRED_BREATH_COUNT, run.heldBreathCount + newBreaths.length) : 0,
     remainingS: Math.max(0, Math.ceil((run.deadlineTick - state.tick) / TICKS_PER_SECOND)),
     judgedTick: newBreaths.at(-1)?.endTick ?? run.judgedTick,
-    response,
+    lastChange,
     observation,
   });
 }
