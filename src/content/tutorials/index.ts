@@ -3,14 +3,50 @@ import { z } from 'zod';
 import { getPatient } from '@/content/patients';
 import { createScenario, type CompleteScenario, type VentMode } from '@/engine';
 
+import aprvRelease from './aprv-release.json';
+import asthmaExhale from './asthma-exhale.json';
+import copdMissedEfforts from './copd-missed-efforts.json';
+import drillHypotension from './drill-hypotension.json';
+import drillInfant from './drill-infant.json';
+import drillTheatre from './drill-theatre.json';
+import drillTurn from './drill-turn.json';
 import firstSettings from './first-settings.json';
+import infantBronchiolitis from './infant-bronchiolitis.json';
+import peakOrPlateau from './peak-or-plateau.json';
+import peepInObesity from './peep-in-obesity.json';
+import peepInShock from './peep-in-shock.json';
+import pressureControl from './pressure-control.json';
+import protectArdsLung from './protect-ards-lung.json';
+import prvcScarredLungs from './prvc-scarred-lungs.json';
 import { tutorialSchema, type Tutorial } from './schema';
+import simvWeakBreathing from './simv-weak-breathing.json';
+import weaningOnPsv from './weaning-on-psv.json';
 
 export { TUTORIAL_GROUP_TITLES, TUTORIAL_GROUPS } from './schema';
 export type { Target, Tutorial, TutorialGroup, TutorialStep } from './schema';
 
 /** In course order. */
-export const TUTORIALS: readonly Tutorial[] = z.array(tutorialSchema).parse([firstSettings]);
+export const TUTORIALS: readonly Tutorial[] = z
+  .array(tutorialSchema)
+  .parse([
+    firstSettings,
+    pressureControl,
+    peakOrPlateau,
+    protectArdsLung,
+    peepInObesity,
+    prvcScarredLungs,
+    aprvRelease,
+    peepInShock,
+    asthmaExhale,
+    copdMissedEfforts,
+    infantBronchiolitis,
+    simvWeakBreathing,
+    weaningOnPsv,
+    drillTheatre,
+    drillTurn,
+    drillInfant,
+    drillHypotension,
+  ]);
 
 export function getTutorial(tutorialId: string): Tutorial {
   const tutorial = TUTORIALS.find(({ id }) => id === tutorialId);
