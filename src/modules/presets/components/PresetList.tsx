@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, space } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -18,6 +18,7 @@ type PresetListProps = Omit<PresetActions, 'onDelete'> & {
 export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProps): ReactElement {
   const store = useStore();
   const { items: presets, status, retry } = usePresets();
+  // Fixed at mount: FlashList would also scroll to an `initialScrollIndex` that arrives later.
   const [initialIndex] = useState(() => presets.findIndex((preset) => preset.id === initialPresetId));
   const { deleteWithUndo, feedback } = useUndoableDelete({
     deleteItem: store.deletePreset,
@@ -36,7 +37,9 @@ export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProp
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         ListEmptyComponent={
           <ListPlaceholder status={status} failureMessage="Could not load your presets." onRetry={retry}>
-            <EmptyState icon="bookmark-multiple-outline" message="No presets yet — save one from the simulator." />
+            <View style={styles.emptyState}>
+              <EmptyState icon="bookmark-multiple-outline" message="No presets yet — save one from the simulator." />
+            </View>
           </ListPlaceholder>
         }
         // Anchoring the visible rows would leave a restored first row above the viewport.
@@ -51,4 +54,5 @@ export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProp
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the Snackbar.
   content: { paddingHorizontal: SCREEN_PADDING, paddingTop: space.lg, paddingBottom: 64 },
+  emptyState: { paddingTop: space.xxl + space.xl },
 });

@@ -1,7 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space, textStyles } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
 import { Sheet } from '@/shared/ui/Sheet';
 import { TextField } from '@/shared/ui/TextField';
@@ -28,7 +26,6 @@ export function PresetNameSheet({
   onClose,
   children,
 }: PresetNameSheetProps): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
   // The draft survives a dismissal, such as a tap on the scrim that was meant to hide the keyboard.
   const [draft, setDraft] = useState<{ initialName: string; text: string } | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -72,37 +69,26 @@ export function PresetNameSheet({
     setIsSaving(false);
   }
 
-  // A landscape keyboard leaves room for the header and one row, so the button moves beside the field.
-  const isLandscape = width > height;
-  const fieldLabelHeight = textStyles.label.lineHeight * fontScale + space.xs;
-  const saveButton = <Button label="Save" disabled={isSaving} onPress={submitName} style={styles.saveButton} />;
-
   return (
-    <Sheet visible={isOpen} title={title} onClose={closeSheet} footer={!isLandscape && saveButton}>
-      <View style={styles.fieldRow}>
-        <View style={styles.field}>
-          <TextField
-            label="Preset name"
-            value={text}
-            error={errorMessage}
-            autoFocus
-            selectTextOnFocus
-            autoCorrect={false}
-            disableFullscreenUI
-            enterKeyHint="done"
-            onChangeText={changeText}
-            onSubmitEditing={submitName}
-          />
-        </View>
-        {isLandscape && <View style={{ marginTop: fieldLabelHeight }}>{saveButton}</View>}
-      </View>
+    <Sheet
+      visible={isOpen}
+      title={title}
+      onClose={closeSheet}
+      footer={<Button label="Save" disabled={isSaving} onPress={submitName} />}
+    >
+      <TextField
+        label="Preset name"
+        value={text}
+        error={errorMessage}
+        autoFocus
+        selectTextOnFocus
+        autoCorrect={false}
+        disableFullscreenUI
+        enterKeyHint="done"
+        onChangeText={changeText}
+        onSubmitEditing={submitName}
+      />
       {children}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fieldRow: { flexDirection: 'row', gap: space.sm },
-  field: { flex: 1 },
-  saveButton: { paddingHorizontal: space.xxl },
-});
