@@ -11,7 +11,7 @@ import { usePrefs } from '@/storage';
 
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { getAlarmIcon } from './alarm-icon';
-import { formatAlarmSummary } from './alarm-text';
+import { formatAlarmSummary, preventBreaksWithinAlarms } from './alarm-text';
 import { AlarmPulse } from './AlarmPulse';
 import { SilenceControl } from './SilenceControl';
 import { useAlarmAnnouncements } from './use-alarm-announcements';
@@ -55,7 +55,7 @@ export function AlarmBanner(): ReactElement {
             color={color}
             numberOfLines={labelLineCount + 1}
           >
-            {summary}
+            {preventBreaksWithinAlarms(summary)}
           </FittedText>
           {notice && (
             <FittedText variant="tabLabel" color={priority ? color : alarmColors.medium.fill}>

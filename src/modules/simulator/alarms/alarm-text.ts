@@ -32,6 +32,11 @@ export function formatAlarmSummary(alarms: readonly ActiveAlarm[], co2Unit: Co2U
     .join(' · ');
 }
 
+/** Leaves the space after each separator of `summary` as the only place for a line break. */
+export function preventBreaksWithinAlarms(summary: string): string {
+  return summary.replace(/([^·]) /g, '$1\u00A0');
+}
+
 export function describeAlarm(alarm: ActiveAlarm, co2Unit: Co2Unit): string {
   const metric = ALARM_METRICS[alarm.type];
   if (metric === null) {
@@ -62,7 +67,7 @@ export function getVentilatorNotice({
   }
   if (!isPressureLimited) return null;
   return {
-    summary: `VT not reached: ceiling ${formatPrvcCeiling(scenario.alarmLimits)}`,
+    summary: `VT limited by the ${formatPrvcCeiling(scenario.alarmLimits)} ceiling`,
     explanation: `PRVC stops raising its pressure ${PRVC_CEILING_MARGIN_CMH2O} cmH₂O below the high pressure limit. Find out why more is needed before you raise the limit.`,
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type Insets, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type Insets, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
-import { space, type TextVariant } from '@/shared/theme';
+import { space, traceColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
@@ -11,13 +11,13 @@ import { useReadout } from './use-readout';
 
 export type ReadoutVariant = 'regular' | 'dense' | 'inline';
 
-type ReadoutProps = { metric: ExplainedMetricKey; variant?: ReadoutVariant };
+type ReadoutProps = { metric: ExplainedMetricKey; variant?: ReadoutVariant; style?: StyleProp<ViewStyle> };
 
 type ReadoutStyle = { frame: ViewStyle; labelVariant: TextVariant; valueVariant: TextVariant; hitSlop: Insets };
 
 const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
   regular: {
-    frame: { paddingLeft: 6, paddingRight: 2, paddingTop: 2 },
+    frame: { paddingLeft: 6, paddingTop: 2 },
     labelVariant: 'tabLabel',
     valueVariant: 'readout',
     hitSlop: { top: 2, bottom: 2 },
@@ -29,7 +29,7 @@ const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
     hitSlop: { top: 5, bottom: 5 },
   },
   inline: {
-    frame: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, paddingHorizontal: 6, paddingVertical: 2 },
+    frame: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, paddingLeft: 6, paddingVertical: 2 },
     labelVariant: 'tabLabel',
     valueVariant: 'readoutSmall',
     hitSlop: { top: 10, bottom: 10 },
@@ -37,7 +37,7 @@ const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
 };
 
 /** A live number on the panel, which takes an equal share of its row. A tap explains it. */
-export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactElement {
+export function Readout({ metric, variant = 'regular', style }: ReadoutProps): ReactElement {
   const session = useSession();
   const {
     label,
@@ -51,7 +51,6 @@ export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactEle
     accessibilityLabel,
   } = useReadout(metric);
   const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
-  const suffixes = [variant === 'regular' && unit, patientRateBpm !== null && `pt ${patientRateBpm}`].filter(Boolean);
 
   return (
     <Touchable
@@ -59,7 +58,7 @@ export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactEle
       accessibilityHint="Explains this number"
       hitSlop={hitSlop}
       onPress={() => session.setExplainedMetric(metric)}
-      style={[styles.readout, frame, { backgroundColor }]}
+      style={[styles.readout, frame, { backgroundColor }, style]}
     >
       <FittedText variant={labelVariant} color={labelColor}>
         {isEstimated ? `${label} est.` : label}
@@ -68,11 +67,18 @@ export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactEle
         <FittedText variant={valueVariant} color={valueColor} style={styles.value}>
           {text}
         </FittedText>
-        {suffixes.length > 0 && (
-          <FittedText variant="axis" color={labelColor}>
-            {suffixes.join(' ')}
-          </FittedText>
-        )}
+        <View style={[styles.suffixes, patientRateBpm !== null && styles.stackedSuffixes]}>
+          {patientRateBpm !== null && (
+            <FittedText variant="axis" color={traceColors.effort}>
+              pt {patientRateBpm}
+            </FittedText>
+          )}
+          {variant === 'regular' && (
+            <FittedText variant="axis" color={labelColor}>
+              {unit}
+            </FittedText>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -80,6 +86,8 @@ export function Readout({ metric, variant = 'regular' }: ReadoutProps): ReactEle
 
 const styles = StyleSheet.create({
   readout: { flex: 1, borderRadius: space.sm },
-  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+  valueRow: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
   value: { flexShrink: 0 },
+  suffixes: { flexShrink: 1 },
+  stackedSuffixes: { alignSelf: 'center' },
 });

@@ -25,8 +25,13 @@ export function ReadoutGrid({ isDense }: { isDense: boolean }): ReactElement {
     <View style={styles.grid}>
       {(isDense ? DENSE_ROWS : REGULAR_ROWS).map(({ variant, hasDivider, metrics }) => (
         <View key={metrics[0]} style={[styles.row, hasDivider && styles.dividedRow]}>
-          {metrics.map((metric) => (
-            <Readout key={metric} metric={metric} variant={variant} />
+          {metrics.map((metric, index) => (
+            <Readout
+              key={metric}
+              metric={metric}
+              variant={variant}
+              style={!isDense && index === metrics.length - 1 && styles.lastColumn}
+            />
           ))}
         </View>
       ))}
@@ -35,7 +40,9 @@ export function ReadoutGrid({ isDense }: { isDense: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 1, paddingHorizontal: 6, paddingBottom: space.xs },
-  row: { flexDirection: 'row' },
+  grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: space.xs },
+  row: { flexDirection: 'row', gap: 1 },
+  // Fits "Auto-PEEP" and two digits on one line.
+  lastColumn: { minWidth: 93 },
   dividedRow: { marginTop: 1, paddingTop: 2, borderTopWidth: 1, borderTopColor: panelColors.grid },
 });

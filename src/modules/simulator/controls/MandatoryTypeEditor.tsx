@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { modeSettingsSchema } from '@/engine';
 import { MANDATORY_TYPE_NAMES, SETTINGS } from '@/shared/format';
-import { space } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 
 import { ChipGroup } from './ChipGroup';
@@ -34,5 +33,5 @@ export function MandatoryTypeEditor({ settings, onChange }: ControlProps): React
 
 const styles = StyleSheet.create({
   // Gives it the height of a SettingEditor, so that selecting its tile moves nothing.
-  editor: { marginBottom: -space.xs },
+  editor: { marginBottom: -2 },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   caption: { minHeight: 32, justifyContent: 'center', borderRadius: space.sm },
   errorCaption: { paddingHorizontal: space.xs, backgroundColor: toneColors.error.fill },
   // The touch target is taller than the thumb, and overlaps the caption and the card's padding.
-  slider: { marginTop: -10, marginBottom: -10 },
+  slider: { marginTop: -8, marginBottom: -10 },
 });

@@ -39,6 +39,7 @@ export function SettingTiles({ settings, selectedKey, onSelect }: SettingTilesPr
             role="tab"
             aria-label={`${name} ${appendUnit(valueText, unit)}${hasWarning ? ', inverse ratio' : ''}`}
             aria-selected={isSelected}
+            hitSlop={space.xs / 2}
             onPress={() => onSelect(key)}
             style={[styles.tile, sizeStyle, isSelected && styles.selectedTile, hasWarning && styles.warningTile]}
           >
@@ -72,8 +73,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   oneRowTile: { flexBasis: 0, minHeight: 48 },
-  twoRowTile: { flexBasis: '22%', minHeight: MIN_TOUCH_TARGET },
-  selectedTile: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTintLight },
+  twoRowTile: { flexBasis: '22%', minHeight: MIN_TOUCH_TARGET - space.xs },
+  // A spread shadow thickens the border without resizing the tile.
+  selectedTile: {
+    borderColor: colors.accent,
+    boxShadow: `0 0 0 1px ${colors.accent}`,
+    backgroundColor: colors.accentTintLight,
+  },
   warningTile: { backgroundColor: toneColors.warning.fill },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
 });

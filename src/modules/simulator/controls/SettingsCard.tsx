@@ -52,7 +52,7 @@ export function SettingsCard({ layout = 'tiles', onSelectSetting, ...controlProp
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 0 },
-  tiles: { paddingTop: 6, paddingBottom: space.sm },
+  tiles: { paddingVertical: 6 },
   rows: {
     marginTop: space.xs,
     paddingTop: space.lg,

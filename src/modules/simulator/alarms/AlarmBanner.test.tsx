@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { convertSecondsToTicks } from '@/engine';
+import { alarmColors } from '@/shared/theme';
+import { createSession } from '@test/create-session';
+import { renderWithSession } from '@test/render-session';
+
+import { AlarmBanner } from './AlarmBanner';
+
+async function renderBanner(patientId, settings) {
+  const session = createSession(patientId, settings);
+  session.setRunning(true);
+  await renderWithSession(<AlarmBanner />, { session });
+  return { session, advanceSeconds: (seconds) => act(() => session.advanceTicks(convertSecondsToTicks(seconds))) };
+}
+
+it('names every alarm in priority order, and pulses in the colour of the highest', async () => {
+  await renderBanner('ards', { tidalVolumeMl: 700 });
+
+  expect(screen.getByText(/^High pressure \d+ · High VT 700$/)).toBeOnTheScreen();
+  expect(screen.getByTestId('alarm-banner')).toHaveStyle({ backgroundColor: alarmColors.high.fill });
+  expect(screen.getByTestId('alarm-pulse')).toBeOnTheScreen();
+});
+
+it('keeps its text but loses its colour and pulse when silenced', async () => {
+  await renderBanner('ards', { tidalVolumeMl: 700 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Silence' }));
+
+  expect(screen.getByText(/^High pressure/)).toBeOnTheScreen();
+  expect(screen.getByTestId('alarm-banner')).not.toHaveStyle({ backgroundColor: alarmColors.high.fill });
+  expect(screen.queryByTestId('alarm-pulse')).toBeNull();
+});
+
+it('counts the silence down in simulated time', async () => {
+  const { advanceSeconds } = await renderBanner('ards', { tidalVolumeMl: 700 });
+  fireEvent.press(screen.getByRole('button', { name: 'Silence' }));
+
+  advanceSeconds(55);
+  expect(screen.getByRole('timer', { name: 'Silenced for 1:05' })).toBeOnTheScreen();
+
+  advanceSeconds(65);
+  expect(screen.getByRole('button', { name: 'Silence' })).toBeOnTheScreen();
+});
+
+it('announces each alarm once', async () => {
+  const { session, advanceSeconds } = await renderBanner('ards');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  act(() => void session.applySettings({ tidalVolumeMl: 700 }));
+  for (let elapsedS = 0; elapsedS < 30; elapsedS += 1) advanceSeconds(1);
+
+  expect(announce.mock.calls).toEqual([['Alarm: High pressure'], ['Alarm: High VT']]);
+});
+
+it.each([
+  ['healthy-passive', { mode: 'PSV' }, 'Backup ventilation: VCV 500 × 12'],
+  ['ards', { mode: 'PRVC', tidalVolumeMl: 700 }, 'VT limited by the 35 cmH₂O ceiling'],
+])('shows a notice for %s on %j', async (patientId, settings, expected) => {
+  await renderBanner(patientId, settings);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});

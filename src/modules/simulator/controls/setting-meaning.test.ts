@@ -1,0 +1,27 @@
+import { getPatient } from '@/content/patients';
+import { createScenario } from '@/engine';
+
+import { describeSettingMeaning, hasInverseRatioWarning } from './setting-meaning';
+
+const PATIENT = getPatient('healthy-passive');
+
+it.each([
+  ['tidalVolumeMl', { tidalVolumeMl: 420 }, '6.0 mL/kg ideal weight'],
+  ['tidalVolumeMl', { mode: 'PRVC', tidalVolumeMl: 420 }, 'Target 6.0 mL/kg ideal weight'],
+  ['inspPressureCmH2O', { mode: 'PCV', peepCmH2O: 8 }, 'Above PEEP · peak 19 cmH₂O'],
+  ['pressureSupportCmH2O', { mode: 'PSV' }, 'Above PEEP · peak 15 cmH₂O'],
+  ['rateBpm', { rateBpm: 20, inspTimeS: 1 }, 'I:E 1:2.0 · 2.0 s to exhale'],
+  ['rateBpm', { mode: 'SIMV', rateBpm: 6 }, 'A mandatory breath every 10.0 s'],
+  ['inspTimeS', { inspTimeS: 1 }, 'I:E 1:4.0 · flow 30 L/min'],
+  ['inspTimeS', { mode: 'PRVC', inspTimeS: 1 }, 'I:E 1:4.0 · 4.0 s to exhale'],
+  ['inspTimeS', { rateBpm: 20, inspTimeS: 2 }, 'Inverse I:E 2.0:1 can trap gas'],
+  ['tHighS', { mode: 'APRV', tHighS: 4.5, tLowS: 0.5 }, '12 releases a minute'],
+])('describes %s with %j as "%s"', (key, changes, expected) => {
+  expect(describeSettingMeaning(key, createScenario(PATIENT, changes).settings, PATIENT)).toBe(expected);
+});
+
+it('does not warn at exactly 1:1', () => {
+  const { settings } = createScenario(PATIENT, { rateBpm: 25, inspTimeS: 1.2 });
+
+  expect(hasInverseRatioWarning('inspTimeS', settings)).toBe(false);
+});
