@@ -7,7 +7,7 @@ import { forecastReadouts } from './forecast';
 import { getMeasuredBreaths, type LastChange } from './last-change';
 import type { Observation } from './observation';
 
-/** Longer than the slowest acceptable breath, 7.5 s, with both holds in it. */
+/** Longer than the slowest acceptable breath, 7.5 s, with a hold in it. */
 const NO_BREATH_TICKS = convertSecondsToTicks(12);
 /** Every transient is over by then. Missed efforts can persist in a pattern other than the forecast one. */
 const FORECAST_VALIDITY_TICKS = convertSecondsToTicks(90);
@@ -69,10 +69,16 @@ function assessTarget(target: Target, forecast: readonly Readouts[], observation
   return { target, value, status: missDirection ?? 'met', missDirection };
 }
 
+function isBreathOverdue(lastChange: LastChange, { tick, currentBreathStartTick, holdResults }: SimState): boolean {
+  // An expiratory hold discards the trigger that began it, so the next breath waits for another effort.
+  const holdEndTick = holdResults.expiratory?.endTick ?? 0;
+  return tick - Math.max(currentBreathStartTick, lastChange.tick, holdEndTick) > NO_BREATH_TICKS;
+}
+
 function findBlocker({ requiredMode }: TutorialStep, lastChange: LastChange, state: SimState): Blocker | null {
   if (state.untreatedComplication !== null) return 'untreatedComplication';
   if (requiredMode !== undefined && state.scenario.settings.mode !== requiredMode) return 'wrongMode';
-  if (state.tick - Math.max(state.currentBreathStartTick, lastChange.tick) > NO_BREATH_TICKS) return 'noBreaths';
+  if (isBreathOverdue(lastChange, state)) return 'noBreaths';
   return state.isBackupActive ? 'backupVentilation' : null;
 }
 
