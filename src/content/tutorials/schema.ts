@@ -21,7 +21,6 @@ const TARGET_METRICS = [
   'pip',
   'pplat',
   'drivingPressure',
-  'meanPaw',
   'peep',
   'totalPeep',
   'autoPeep',
