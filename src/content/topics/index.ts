@@ -22,14 +22,23 @@ import pressureFlowVolume from './pressure-flow-volume.json';
 import pressureVolumeLoop from './pressure-volume-loop.json';
 import prvc from './prvc.json';
 import psv from './psv.json';
-import type { LearnTopic } from './schema';
+import type { LearnTopic, TopicGroup } from './schema';
 import simv from './simv.json';
 import suddenDeterioration from './sudden-deterioration.json';
 import timeConstants from './time-constants.json';
 import vcv from './vcv.json';
 import ventilationAndCo2 from './ventilation-and-co2.json';
 
+export { ABBREVIATIONS } from './abbreviations';
+export { createLinkScenario } from './link-scenario';
 export type * from './schema';
+
+/** In display order. */
+export const TOPIC_GROUP_TITLES: Record<TopicGroup, string> = {
+  modes: 'Modes',
+  waveforms: 'Waveforms',
+  alarms: 'Alarms',
+};
 
 /** In reading order. The tests parse every file with `learnTopicSchema`, which keeps that cost out of app start-up. */
 export const TOPICS = [
