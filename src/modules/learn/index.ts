@@ -1,0 +1,2 @@
+export { ArticleScreen } from './screens/ArticleScreen';
+export { LearnScreen } from './screens/LearnScreen';

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTopic, TOPIC_GROUP_TITLES } from '@/content/topics';
+import { useSession } from '@/modules/simulator';
+import type { RootScreenProps } from '@/shared/routes';
+import { colors, space } from '@/shared/theme';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { PageTitle } from '@/shared/ui/PageTitle';
+import { Screen } from '@/shared/ui/Screen';
+import { StackHeader } from '@/shared/ui/StackHeader';
+import { Typography } from '@/shared/ui/Typography';
+
+import { ArticleSection } from '../components/ArticleSection';
+import { DiagramFigure } from '../components/DiagramFigure';
+import { TitledSection } from '../components/TitledSection';
+import { TopicCard } from '../components/TopicCard';
+import { TrySteps } from '../components/TrySteps';
+import { loadTopicLink } from '../topic-link';
+import { findAbbreviations } from '../topic-text';
+
+export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>): ReactElement {
+  const { topicId, isFromTutorial } = route.params;
+  const topic = getTopic(topicId);
+  const session = useSession();
+
+  function openSimulator(): void {
+    loadTopicLink(session, topic);
+    navigation.popTo('Home', { screen: 'Simulator' });
+  }
+
+  return (
+    <Screen
+      scrollable
+      header={<StackHeader title={TOPIC_GROUP_TITLES[topic.group]} />}
+      footer={!isFromTutorial && <Button label="Open in simulator" icon="play" onPress={openSimulator} />}
+    >
+      <PageTitle title={topic.title} subtitle={topic.summary} />
+      <Typography>{topic.body}</Typography>
+      <DiagramFigure diagram={topic.diagram} />
+      {topic.sections.map((section) => (
+        <ArticleSection key={section.heading} section={section} />
+      ))}
+
+      <TitledSection title="Try this">
+        <Card variant="highlighted" style={styles.tryCard}>
+          <TrySteps topic={topic} />
+          <Typography variant="detail" color={colors.textSecondary}>
+            {isFromTutorial
+              ? 'To try it, open this topic from the Learn tab after your tutorial.'
+              : '“Open in simulator” sets this up, and keeps these steps at the top of the Learn tab.'}
+          </Typography>
+        </Card>
+      </TitledSection>
+
+      <TitledSection title="Simpler than real life">
+        <Typography>{topic.modelNote}</Typography>
+      </TitledSection>
+
+      <TitledSection title="Abbreviations">
+        <View>
+          {findAbbreviations(topic).map(({ term, text }) => (
+            <Typography key={term} variant="detail" color={colors.textSecondary}>
+              <Typography variant="detailStrong">{term}</Typography> {text}
+            </Typography>
+          ))}
+        </View>
+      </TitledSection>
+
+      <TitledSection title="Read next">
+        {topic.relatedTopicIds.map((relatedId) => (
+          <TopicCard
+            key={relatedId}
+            topic={getTopic(relatedId)}
+            onPress={() => navigation.push('Article', { topicId: relatedId, isFromTutorial })}
+          />
+        ))}
+      </TitledSection>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tryCard: { gap: space.md },
+});

@@ -1,0 +1,41 @@
+import { searchTopics } from './search-topics';
+
+const findBestIds = (query) => searchTopics(query).bestMatches.map(({ id }) => id);
+
+it.each([
+  ['apnea', 'apnoea-alarm'],
+  ['  APNOEA ', 'apnoea-alarm'],
+  ['apno', 'apnoea-alarm'],
+  ['autopeep', 'auto-peep'],
+  ['auto peep', 'auto-peep'],
+  ['Auto-PEEP?', 'auto-peep'],
+  ['CO2', 'ventilation-and-co2'],
+  ['CO₂', 'ventilation-and-co2'],
+  ['spo2', 'low-spo2-alarm'],
+  ['psv', 'psv'],
+  ['p-v loop', 'pressure-volume-loop'],
+  ['loops', 'pressure-volume-loop'],
+  ['support pressure', 'psv'],
+  ['synchronized', 'simv'],
+  ['esophageal', 'capnogram'],
+  ['pneumothorax', 'sudden-deterioration'],
+])('ranks first for %j the topic %s', (query, topicId) => {
+  expect(findBestIds(query)[0]).toBe(topicId);
+});
+
+it('finds a word that is only in the text, without its accent', () => {
+  const { bestMatches, mentions } = searchTopics('drager');
+
+  expect(bestMatches).toEqual([]);
+  expect(mentions.map(({ id }) => id)).toEqual(['vcv', 'pcv', 'prvc', 'simv', 'psv', 'aprv']);
+});
+
+it('lists a topic once', () => {
+  const { bestMatches, mentions } = searchTopics('pressure');
+
+  expect(new Set([...bestMatches, ...mentions]).size).toBe(bestMatches.length + mentions.length);
+});
+
+it.each(['xylophone', 'peep xylophone', 'ressure', '(*', '🙂'])('finds nothing for %j', (query) => {
+  expect(searchTopics(query)).toEqual({ bestMatches: [], mentions: [] });
+});
