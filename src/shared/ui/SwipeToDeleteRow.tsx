@@ -1,10 +1,11 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, fontScaleLimits, SCREEN_PADDING, space, toneColors } from '@/shared/theme';
 
 import { Icon } from './Icon';
+import { IsPressSuppressedContext } from './Touchable';
 import { Typography } from './Typography';
 
 const DELETE_THRESHOLD_PT = 96;
@@ -22,11 +23,13 @@ type SwipeToDeleteRowProps = {
 
 export function SwipeToDeleteRow({ onDelete, children, style }: SwipeToDeleteRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen(): void {
     onDelete();
     // The view outlives the swipe when the deletion fails or a list recycles it for another item.
     swipeableRef.current?.reset();
+    setIsSwiping(false);
   }
 
   return (
@@ -36,11 +39,14 @@ export function SwipeToDeleteRow({ onDelete, children, style }: SwipeToDeleteRow
       animationOptions={SPRING_CONFIG}
       overshootRight={false}
       renderRightActions={renderDeleteBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
       containerStyle={style}
       childrenContainerStyle={styles.content}
     >
-      {children}
+      {/* A moving row takes no presses, which would act on an item that is being deleted. */}
+      <IsPressSuppressedContext value={isSwiping}>{children}</IsPressSuppressedContext>
     </ReanimatedSwipeable>
   );
 }
