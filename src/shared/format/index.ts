@@ -2,3 +2,4 @@ export * from './alarms';
 export * from './metrics';
 export * from './numbers';
 export * from './settings';
+export * from './teaching-ranges';
