@@ -82,7 +82,7 @@ export class Model {
       effort[index] = muscleCmH2O;
       if (bedside !== null) {
         bedside.cardiac.writeSamples(index, alveolarCmH2O);
-        co2[index] = bedside.capnogram.step(lung.flowLps);
+        co2[index] = bedside.capnogram.step(circuit.measuredFlowLps);
       }
 
       const nextTick = tick + 1;

@@ -4,8 +4,9 @@ import type { BreathDelivery, BreathKind } from '../ventilator/breath-plan';
 import type { Circuit } from '../ventilator/circuit';
 import { BREATH_FINDINGS, type BreathFinding, type BreathRecord } from './breath-record';
 
-/** Fall in airway pressure during constant flow that shows as a scoop. */
-const FLOW_STARVATION_DIP_CMH2O = 2;
+/** An effort of this size scoops the pressure trace if it supplies this share of the inflating pressure. */
+const FLOW_STARVATION_EFFORT_CMH2O = 4;
+const FLOW_STARVATION_PATIENT_SHARE = 0.75;
 /** Auto-PEEP that displays as 2 or more. */
 const AIR_TRAPPING_CMH2O = 1.5;
 /** Pressure above the upper inflection point at which compliance has fallen by a fifth and the loop shows a beak. */
@@ -28,7 +29,6 @@ export class BreathMeter {
   private pawSumCmH2O = 0;
   private alveolarSumCmH2O = 0;
   private pipCmH2O = 0;
-  private pressureDipCmH2O = 0;
   private pplatCmH2O = 0;
   private minElasticCmH2O = Infinity;
   private minAboveBaselineCmH2O = Infinity;
@@ -38,7 +38,9 @@ export class BreathMeter {
   private exhaledMl = 0;
   private exhaledInInspirationMl = 0;
   private lungOutflowSumLps = 0;
+  private baselineCmH2O = 0;
   private hasInspiratoryEffort = false;
+  private isEffortDominant = false;
 
   /** `control` is null for a breath that the ventilator does not deliver. */
   constructor(
@@ -57,7 +59,9 @@ export class BreathMeter {
     if (pawCmH2O > this.pipCmH2O) this.pipCmH2O = pawCmH2O;
     if (muscleCmH2O > 0) {
       this.hasInspiratoryEffort = true;
-      this.pressureDipCmH2O = Math.max(this.pressureDipCmH2O, this.pipCmH2O - pawCmH2O);
+      const inflatingCmH2O = muscleCmH2O + pawCmH2O - this.startElasticPressureCmH2O;
+      this.isEffortDominant ||=
+        muscleCmH2O > FLOW_STARVATION_EFFORT_CMH2O && muscleCmH2O > FLOW_STARVATION_PATIENT_SHARE * inflatingCmH2O;
     }
     this.accumulate(muscleCmH2O);
   }
@@ -71,6 +75,7 @@ export class BreathMeter {
 
   measureExpiration(muscleCmH2O: number, baselineCmH2O: number): void {
     const elasticCmH2O = this.circuit.lung.elasticPressureCmH2O;
+    this.baselineCmH2O = baselineCmH2O;
     // Compared tick by tick, so that lowering PEEP late in expiration does not read as auto-PEEP.
     const aboveBaselineCmH2O = elasticCmH2O - baselineCmH2O;
     if (elasticCmH2O < this.minElasticCmH2O) this.minElasticCmH2O = elasticCmH2O;
@@ -85,13 +90,13 @@ export class BreathMeter {
     const breathCount = 1 + this.spontaneousBreathCount;
     // A disconnection can end a breath before its first tick of expiration.
     const autoPeepCmH2O = expTicks > 0 ? Math.max(0, this.minAboveBaselineCmH2O) : 0;
-    const lungOutflowMl = this.lungOutflowSumLps * ML_PER_LPS_TICK;
+    const ventilatingMl = this.lungOutflowSumLps * ML_PER_LPS_TICK + this.computePeepFillingMl();
     const isPresent: Record<BreathFinding, boolean> = {
       missedEffort: this.hasMissedEffort,
       doubleTrigger: this.isDoubleTriggered,
-      flowStarvation: this.control === 'volume' && this.pressureDipCmH2O > FLOW_STARVATION_DIP_CMH2O,
+      flowStarvation: this.control === 'volume' && this.isEffortDominant,
       airTrapping: !isAprvBreath && autoPeepCmH2O >= AIR_TRAPPING_CMH2O,
-      overdistension: pplatCmH2O > patient.upperInflectionCmH2O + OVERDISTENSION_MARGIN_CMH2O,
+      overdistension: pplatCmH2O > this.circuit.lung.mechanics.upperInflectionCmH2O + OVERDISTENSION_MARGIN_CMH2O,
     };
 
     return {
@@ -113,12 +118,19 @@ export class BreathMeter {
       vtiMl: this.vtiMl,
       vteMl: isAprvBreath ? exhaledMl - this.exhaledInInspirationMl : exhaledMl,
       exhaledMl,
-      alveolarVolumeMl: Math.max(0, lungOutflowMl - breathCount * computeDeadSpaceMl(patient)),
+      alveolarVolumeMl: Math.max(0, ventilatingMl - breathCount * computeDeadSpaceMl(patient)),
       breathCount,
       hasInspiratoryEffort: this.hasInspiratoryEffort,
       wasDisconnected: this.wasDisconnected,
       isDisturbedByHold: this.isDisturbedByHold,
     };
+  }
+
+  /** Fresh gas that stayed in the lung to fill it to a higher PEEP. It reached the alveoli although it was not exhaled. */
+  private computePeepFillingMl(): number {
+    const { elasticPressureCmH2O, mechanics } = this.circuit.lung;
+    const filledCmH2O = Math.min(this.baselineCmH2O, elasticPressureCmH2O) - this.startElasticPressureCmH2O;
+    return Math.max(0, filledCmH2O) * mechanics.complianceMlPerCmH2O;
   }
 
   private accumulate(muscleCmH2O: number): void {

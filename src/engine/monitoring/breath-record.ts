@@ -36,7 +36,7 @@ export type BreathRecord = Readonly<{
   vteMl: number;
   /** All measured outflow. Exceeds `vteMl` only in APRV. */
   exhaledMl: number;
-  /** The lung's own outflow less dead space. */
+  /** The lung's own outflow, plus any gas retained by a rise in PEEP, less dead space. */
   alveolarVolumeMl: number;
   /** 1, plus the spontaneous breaths taken at P high in APRV. */
   breathCount: number;

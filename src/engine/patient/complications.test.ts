@@ -86,6 +86,13 @@ describe('cuffLeak', () => {
     expect(Math.min(...readLastBreath(simulation, 'volume').expiration)).toBeGreaterThan(200);
   });
 
+  it('lowers EtCO2 while PaCO2 rises', () => {
+    const { before, after } = runComplication('cuffLeak');
+
+    expect(after.etco2).toBeLessThan(before.etco2);
+    expect(after.paco2).toBeGreaterThan(before.paco2);
+  });
+
   it('triggers no breath', () => {
     const { after } = runComplication('cuffLeak', { patientId: 'healthy-spontaneous', triggerFlowLpm: 0.5 });
 
@@ -144,6 +151,18 @@ describe('disconnection', () => {
 
     expect(collectBreaths(simulation, 1)[0].pipCmH2O).toBeCloseTo(before.pip, 1);
   });
+});
+
+it.each(COMPLICATION_TYPES)('%s does not improve oxygenation in ARDS', (type) => {
+  const { before, after } = runComplication(type, { patientId: 'ards' });
+
+  expect(after.spo2).toBeLessThan(before.spo2);
+});
+
+it('does not label a tension pneumothorax as overdistension', () => {
+  const { simulation } = runComplication('tensionPneumothorax', { patientId: 'ards' });
+
+  expect(collectBreaths(simulation, 1)[0].findings).toEqual([]);
 });
 
 it('reverses bronchospasm over 60 s', () => {

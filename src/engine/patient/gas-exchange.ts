@@ -32,7 +32,8 @@ export function computeGasTargets(
   condition: PatientCondition,
   input: GasExchangeInput,
 ): GasTargets {
-  const recruitmentFactor = patient.peepRecruitable ? Math.max(0.35, 1 - 0.035 * input.totalPeepCmH2O) : 1;
+  const recruitingPeepCmH2O = input.totalPeepCmH2O - (1 - condition.recruitingAutoPeepFraction) * input.autoPeepCmH2O;
+  const recruitmentFactor = patient.peepRecruitable ? Math.max(0.35, 1 - 0.035 * recruitingPeepCmH2O) : 1;
   const shuntFraction = Math.min(
     MAX_SHUNT_FRACTION,
     patient.shuntFraction * recruitmentFactor + condition.addedShuntFraction,

@@ -42,3 +42,15 @@ it('reports the target of a gas before the gas reaches it', () => {
 
   expect(getReadouts(simulation).paco2).toBeCloseTo(targetPaco2);
 });
+
+it.each([0.3, 1, 2.3])('does not lower SpO2 while the lung fills after a PEEP rise %d s into the breath', (delayS) => {
+  const simulation = loadPatient('ards', { peepCmH2O: 5 });
+  simulation.advanceSeconds(delayS);
+  const initialSpo2 = getReadouts(simulation).spo2;
+
+  simulation.applySettings({ peepCmH2O: 16 });
+  simulation.advanceSeconds(30);
+
+  const lowestSpo2 = Math.min(...simulation.getState().trend.map(({ readouts }) => readouts.spo2));
+  expect(lowestSpo2).toBeCloseTo(initialSpo2, 1);
+});

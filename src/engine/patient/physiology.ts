@@ -39,6 +39,7 @@ export class Physiology {
 
   private target: PhysiologyState;
   private shuntFraction: number;
+  private sensedCo2Fraction = 1;
 
   constructor(private readonly patient: PatientProfile) {
     this.current = { paco2: patient.restingPaco2MmHg ?? 40, pao2: 95, meanBp: patient.baseMap, hr: patient.baseHr };
@@ -49,6 +50,7 @@ export class Physiology {
   updateTargets(condition: PatientCondition, input: PhysiologyInput): void {
     const gases = computeGasTargets(this.patient, condition, input);
     this.shuntFraction = gases.shuntFraction;
+    this.sensedCo2Fraction = condition.sensedCo2Fraction;
     this.target = {
       paco2: gases.paco2MmHg,
       pao2: gases.pao2MmHg,
@@ -80,7 +82,7 @@ export class Physiology {
   }
 
   private deriveVitals({ paco2, pao2, meanBp, hr }: PhysiologyState): Vitals {
-    const etco2 = computeEndTidalCo2(paco2, this.shuntFraction);
+    const etco2 = this.sensedCo2Fraction * computeEndTidalCo2(paco2, this.shuntFraction);
     const spo2 = 100 * computeOxygenSaturation(pao2);
     const hco3 = computeBicarbonate(this.patient, paco2);
     const { sys, dia } = computeBloodPressure(meanBp);
