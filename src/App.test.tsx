@@ -1,11 +1,13 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { createFakeStore } from '@test/fake-store';
+import { renderApp } from '@test/render-app';
 
 import { App } from './App';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.useFakeTimers();
 
 it('holds the splash screen until the first screen is laid out', async () => {
   render(<App store={createFakeStore()} appVersion="1.0.0" />);
@@ -15,4 +17,17 @@ it('holds the splash screen until the first screen is laid out', async () => {
   fireEvent(acceptButton, 'layout');
 
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [/^Settings$/, 'Settings'],
+  [/^Change patient/, 'Choose a patient'],
+])('opens a stack screen from the button %s and returns on Back', async (buttonName, expectedTitle) => {
+  await renderApp();
+
+  await fireEventAsync.press(screen.getByRole('button', { name: buttonName }));
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Back' }));
+  expect(screen.getByRole('tab', { name: 'Simulator', selected: true })).toBeOnTheScreen();
 });

@@ -8,10 +8,7 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
-export function HomeTabs(): ReactElement | null {
-  // A navigator without screens throws.
-  if (TAB_ROUTES.length === 0) return null;
-
+export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={TAB_ROUTES} />}>
       {TAB_ROUTES.map(({ name, component }) => (
