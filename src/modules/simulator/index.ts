@@ -6,3 +6,4 @@ export { SimulatorScreen } from './screens/SimulatorScreen';
 export { createSimulatorSession } from './session/session';
 export type { PanelTab, SessionState, SimulatorSession, SimulatorView } from './session/session';
 export { MainSessionProvider, SessionProvider, useSession, useSessionState } from './session/SessionProvider';
+export { SWEEP_DURATIONS_S } from './traces/sweep-durations';

@@ -1,5 +1,5 @@
 import { getPatient } from '@/content/patients';
-import { createScenario } from '@/engine';
+import { createScenario, getTreatment } from '@/engine';
 import { createSession } from '@test/create-session';
 
 it('generates bedside signals', () => {
@@ -58,4 +58,14 @@ it('closes its sheets but keeps the view when it loads a scenario', () => {
   session.loadScenario(createScenario(getPatient('copd')));
 
   expect(session.getState()).toMatchObject({ view: 'bedside', isAlarmSheetOpen: false, explainedMetric: null });
+});
+
+it('counts only the wrong treatments', () => {
+  const session = createSession();
+  session.startComplication('cuffLeak');
+
+  session.applyTreatment(getTreatment('bronchospasm'));
+  session.applyTreatment(getTreatment('cuffLeak'));
+
+  expect(session.getState()).toMatchObject({ wrongTreatmentCount: 1, snapshot: { untreatedComplication: null } });
 });

@@ -1,7 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
-import { createScenario, loadSimulation, type Scenario, type SimState, type Simulation } from '@/engine';
+import {
+  createScenario,
+  loadSimulation,
+  type Scenario,
+  type SimState,
+  type Simulation,
+  type TreatmentType,
+} from '@/engine';
 
 export type SimulatorView = 'ventilator' | 'bedside';
 
@@ -22,6 +29,8 @@ export type SessionState = Readonly<{
   isEffortOverlayVisible: boolean;
   /** A breath held on the loops while the settings change. */
   referenceLoop: BreathSamples | null;
+  /** Treatments that had no effect, since the scenario was loaded. */
+  wrongTreatmentCount: number;
   isAlarmSheetOpen: boolean;
   /** The readout whose explanation sheet is open. */
   explainedMetric: ExplainedMetricKey | null;
@@ -65,6 +74,7 @@ function createLoadedState(scenario: Scenario): LoadedState {
     snapshot: simulation.getState(),
     isFrozen: false,
     referenceLoop: null,
+    wrongTreatmentCount: 0,
     isAlarmSheetOpen: false,
     explainedMetric: null,
   };
@@ -90,6 +100,12 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     setState(createLoadedState(scenario));
   }
 
+  function applyTreatment(treatment: TreatmentType): boolean {
+    const isCorrect = runCommand((simulation) => simulation.applyTreatment(treatment));
+    if (!isCorrect) setState((state) => ({ wrongTreatmentCount: state.wrongTreatmentCount + 1 }));
+    return isCorrect;
+  }
+
   return {
     ...store,
     loadScenario,
@@ -100,7 +116,7 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     silenceAlarms: () => runCommand((simulation) => simulation.silenceAlarms()),
     requestHold: (kind) => runCommand((simulation) => simulation.requestHold(kind)),
     startComplication: (complication) => runCommand((simulation) => simulation.startComplication(complication)),
-    applyTreatment: (treatment) => runCommand((simulation) => simulation.applyTreatment(treatment)),
+    applyTreatment,
     setView: (view) => setState({ view }),
     setPanelTab: (panelTab) => setState({ panelTab }),
     setFrozen: (isFrozen) => setState({ isFrozen }),
