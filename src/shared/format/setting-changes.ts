@@ -1,0 +1,32 @@
+import { getModeSettingKeys, type SettingKey, type VentSettings } from '@/engine';
+
+import { formatSetting, MANDATORY_TYPE_NAMES, SETTINGS, type SettingFormat } from './settings';
+
+/** The texts are as displayed, without `unit`. */
+export type SettingChange = Pick<SettingFormat, 'label' | 'name' | 'unit'> & {
+  /** Null if the previous mode has no such setting. */
+  previousText: string | null;
+  currentText: string;
+};
+
+const MODE_FORMAT = { label: 'Mode', name: 'Mode', unit: '' };
+
+function formatValue(key: SettingKey, settings: VentSettings): string {
+  return key === 'simvMandatoryType'
+    ? MANDATORY_TYPE_NAMES[settings[key] ?? 'volume']
+    : formatSetting(key, settings[key]);
+}
+
+/** The mode, and the settings that act in `current`, that differ from `previous`. */
+export function listSettingChanges(previous: VentSettings, current: VentSettings): SettingChange[] {
+  const previousKeys = getModeSettingKeys(previous);
+  const candidates = [
+    { ...MODE_FORMAT, previousText: previous.mode, currentText: current.mode },
+    ...getModeSettingKeys(current).map((key) => ({
+      ...SETTINGS[key],
+      previousText: previousKeys.includes(key) ? formatValue(key, previous) : null,
+      currentText: formatValue(key, current),
+    })),
+  ];
+  return candidates.filter(({ previousText, currentText }) => previousText !== currentText);
+}
