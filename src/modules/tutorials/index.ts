@@ -1,0 +1,2 @@
+export { TutorialRunnerScreen } from './screens/TutorialRunnerScreen';
+export { TutorialsScreen } from './screens/TutorialsScreen';

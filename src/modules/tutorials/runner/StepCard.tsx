@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { colors, fontScaleLimits, MIN_TOUCH_TARGET, space, toneColors } from '@/shared/theme';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { FittedText } from '@/shared/ui/FittedText';
+import { Icon } from '@/shared/ui/Icon';
+import { Touchable } from '@/shared/ui/Touchable';
+import { Typography } from '@/shared/ui/Typography';
+import { useAnnouncement } from '@/shared/ui/use-announcement';
+
+import { formatTutorialText, isClockRunning } from '../rules';
+import { StepStatus } from './StepStatus';
+import { TargetChips } from './TargetChips';
+import type { TutorialSession } from './tutorial-session';
+
+type StepCardProps = { session: TutorialSession; onRequestHint: () => void };
+
+/** Its height depends only on the step and `cardText`, never on a live value, so the controls stay still under a finger. */
+export function StepCard({ session, onRequestHint }: StepCardProps): ReactElement {
+  const { run, cardText } = useStore(session);
+  const isHintShown = cardText === 'hint';
+  const prefix = isHintShown ? 'Hint.' : `Step ${run.stepIndex + 1}.`;
+  const text = cardText === 'none' ? null : formatTutorialText(run.step[cardText], run.observation.co2Unit);
+  useAnnouncement(text && `${prefix} ${text}`);
+
+  return (
+    <Card testID="step-card" style={styles.card}>
+      {text !== null && (
+        <Touchable
+          aria-expanded
+          accessibilityHint="Hides this text to make room for the traces"
+          onPress={() => session.setCardText('none')}
+          style={styles.textRow}
+        >
+          <Typography variant="detail" maxFontScale={fontScaleLimits.compact} style={styles.text}>
+            <Typography
+              variant="detailStrong"
+              color={isHintShown ? toneColors.warning.text : colors.text}
+              maxFontScale={fontScaleLimits.compact}
+            >
+              {prefix}
+            </Typography>{' '}
+            {text}
+          </Typography>
+          <View aria-hidden style={styles.collapseMark}>
+            <Icon name="chevron-up" size={20} />
+            <FittedText variant="tabLabel" color={colors.accent}>
+              Hide
+            </FittedText>
+          </View>
+        </Touchable>
+      )}
+      {/* The assessment of a skipped step predates its solution, and would contradict the readouts. */}
+      {run.phase !== 'skipped' && <TargetChips run={run} />}
+      <View style={styles.actions}>
+        <StepStatus run={run} />
+        {isClockRunning(run) ? (
+          <>
+            <Button
+              label={cardText === 'instruction' ? 'Hint' : 'Task'}
+              variant="secondary"
+              size="compact"
+              onPress={cardText === 'instruction' ? onRequestHint : () => session.setCardText('instruction')}
+              style={styles.button}
+            />
+            <Button
+              label="Check"
+              size="compact"
+              disabled={run.phase === 'checking'}
+              onPress={session.checkStep}
+              style={styles.button}
+            />
+          </>
+        ) : (
+          <Button label="Show feedback" size="compact" onPress={() => session.setFeedbackOpen(true)} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, padding: 6 },
+  textRow: { flexDirection: 'row', minHeight: MIN_TOUCH_TARGET, paddingLeft: 6, paddingTop: 2 },
+  text: { flex: 1, alignSelf: 'center' },
+  collapseMark: { alignItems: 'center', paddingHorizontal: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  button: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, space, toneColors } from '@/shared/theme';
+import { FittedText } from '@/shared/ui/FittedText';
+import { Icon } from '@/shared/ui/Icon';
+
+import type { TutorialRun } from '../rules';
+import { describeTargets, type TargetDisplay } from './target-display';
+import { useScaledHeight } from './use-scaled-height';
+
+const ROW_HEIGHT_PT = 40;
+const MAX_WIDE_CHIP_COUNT = 2;
+
+/** In characters. It ignores the live value, so that the chips keep their widths as it changes. */
+function estimateDenseWidth({ label, valueText, shortRangeText }: TargetDisplay): number {
+  const readingLength = label.length + (valueText === '' ? 0 : 3);
+  return Math.max(readingLength, shortRangeText.length + 3) + 2;
+}
+
+export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
+  const targets = describeTargets(run);
+  const isDense = targets.length > MAX_WIDE_CHIP_COUNT;
+  const height = useScaledHeight(ROW_HEIGHT_PT);
+
+  return (
+    <View style={[styles.row, { height }]}>
+      {targets.map((target) => {
+        const { text: color, fill } = toneColors[target.tone];
+        return (
+          <View
+            key={target.label}
+            accessible
+            role="group"
+            aria-label={target.accessibilityLabel}
+            style={[
+              styles.chip,
+              isDense ? { flex: estimateDenseWidth(target) } : styles.wideChip,
+              { backgroundColor: fill },
+            ]}
+          >
+            {!isDense && <Icon name={target.icon} size={18} color={color} />}
+            <View style={[styles.lines, isDense && styles.denseLines]}>
+              <FittedText variant={isDense ? 'captionStrong' : 'label'} color={color}>
+                {`${target.label} ${target.valueText}`.trim()}
+              </FittedText>
+              <View style={styles.range}>
+                {isDense && <Icon name={target.icon} size={14} color={color} />}
+                <FittedText variant="caption" color={color}>
+                  {isDense ? target.shortRangeText : target.rangeText}
+                </FittedText>
+              </View>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.xs },
+  chip: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
+  wideChip: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
+  lines: { flex: 1 },
+  denseLines: { alignItems: 'center' },
+  range: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
+});
