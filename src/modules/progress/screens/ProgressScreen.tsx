@@ -59,7 +59,7 @@ export function ProgressScreen(): ReactElement {
   const header = (
     <>
       <View style={styles.title}>
-        <PageTitle title="Progress" subtitle="Kept on this phone only." />
+        <PageTitle title="Progress" subtitle="Kept on this device. Bellows sends nothing." />
       </View>
       {attempts.length > 0 && (
         <>
