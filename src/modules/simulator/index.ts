@@ -1,6 +1,8 @@
 export { SimulatorWorkspace } from './components/SimulatorWorkspace';
+export { ToolbarButton } from './components/ToolbarButton';
 export { useOpenTopic } from './components/use-open-topic';
 export { useReadout, type ReadoutDisplay } from './components/use-readout';
+export { useWorkspaceLayout } from './components/use-workspace-layout';
 export { SettingsCard } from './controls/SettingsCard';
 export { SimulatorScreen } from './screens/SimulatorScreen';
 export { createSimulatorSession } from './session/session';

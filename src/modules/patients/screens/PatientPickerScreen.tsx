@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { createScenario, type PatientProfile } from '@/engine';
 import { useSession, useSessionState } from '@/modules/simulator';
 import { useRootNavigation } from '@/shared/routes';
+import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { StackHeader } from '@/shared/ui/StackHeader';
 
@@ -19,8 +20,12 @@ export function PatientPickerScreen(): ReactElement {
     navigation.popTo('Home', { screen: 'Simulator' });
   }
 
+  const compareButton = (
+    <IconButton icon="compare-horizontal" label="Compare" onPress={() => navigation.navigate('Compare')} />
+  );
+
   return (
-    <Screen header={<StackHeader title="Choose a patient" />}>
+    <Screen header={<StackHeader title="Choose a patient" action={compareButton} />}>
       <PatientList currentPatientId={currentPatientId} onSelect={loadPatient} />
     </Screen>
   );

@@ -1,0 +1,66 @@
+import { METRICS } from '@/shared/format';
+import type { Co2Unit } from '@/storage';
+
+import { COMPARED_METRICS, isEstimated, type Outcome } from '../outcome/outcome';
+import type { Pair } from '../sides';
+import { createContrast, type Contrasts, type StatementRule } from './contrast';
+import {
+  describeAutoPeep,
+  describeDistension,
+  describeMaskedPlateau,
+  describePeakPressure,
+  describeTidalVolume,
+} from './mechanics-statements';
+import {
+  describeBloodPressure,
+  describeCarbonDioxide,
+  describeMetabolicAcidity,
+  describeOxygenation,
+  describeWastedVentilation,
+} from './physiology-statements';
+import { describeBackup, describeMissedEfforts } from './triggering-statements';
+
+const MAX_SENTENCE_COUNT = 2;
+
+/** Causes come before their effects, and the chosen sentences keep this order. */
+const RULES: readonly StatementRule[] = [
+  describeBackup,
+  describeAutoPeep,
+  describeTidalVolume,
+  describeMissedEfforts,
+  describePeakPressure,
+  describeMaskedPlateau,
+  describeDistension,
+  describeWastedVentilation,
+  describeCarbonDioxide,
+  describeMetabolicAcidity,
+  describeOxygenation,
+  describeBloodPressure,
+];
+
+function describeLargestDifference(contrasts: Contrasts): string {
+  const metric = COMPARED_METRICS.reduce((best, each) =>
+    contrasts[each].magnitude > contrasts[best].magnitude ? each : best,
+  );
+  const { higher, lower, difference, descendingText, isNotable } = contrasts[metric];
+  if (difference === 0) return 'A and B give the same numbers. Tap either one to change its patient or settings.';
+
+  const qualifier = isEstimated(higher, metric) || isEstimated(lower, metric) ? 'estimated ' : '';
+  const name = METRICS[metric].name.replace(/^./, (initial) => initial.toLowerCase());
+  const statement = `${higher.side} has the higher ${qualifier}${name} (${descendingText}).`;
+  return isNotable ? statement : `The two are close: ${statement}`;
+}
+
+/** One or two sentences that name the main differences between the displayed numbers. */
+export function summarizeComparison(outcomes: Pair<Outcome>, co2Unit: Co2Unit): string[] {
+  const contrasts = Object.fromEntries(
+    COMPARED_METRICS.map((metric) => [metric, createContrast(metric, outcomes, co2Unit)]),
+  ) as Contrasts;
+  const statements = RULES.flatMap((rule) => rule(contrasts) ?? []).filter(({ importance }) => importance >= 1);
+  if (statements.length === 0) return [describeLargestDifference(contrasts)];
+
+  const chosen = [...statements]
+    .sort((first, second) => second.importance - first.importance)
+    .slice(0, MAX_SENTENCE_COUNT);
+  return statements.filter((statement) => chosen.includes(statement)).map(({ text }) => text);
+}
