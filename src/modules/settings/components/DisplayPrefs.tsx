@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
 
+import { SWEEP_DURATIONS_S } from '@/modules/simulator';
 import { colors } from '@/shared/theme';
 import { Badge } from '@/shared/ui/Badge';
 import { IconRow } from '@/shared/ui/IconRow';
@@ -16,9 +17,9 @@ const CO2_UNIT_CHOICES: Choice<Co2Unit>[] = [
 ];
 
 const SWEEP_SPEED_CHOICES: Choice<SweepSpeed>[] = [
-  { value: 'slow', label: 'Slow · 20 s' },
-  { value: 'normal', label: 'Normal · 10 s' },
-  { value: 'fast', label: 'Fast · 5 s' },
+  { value: 'slow', label: `Slow · ${SWEEP_DURATIONS_S.slow} s` },
+  { value: 'normal', label: `Normal · ${SWEEP_DURATIONS_S.normal} s` },
+  { value: 'fast', label: `Fast · ${SWEEP_DURATIONS_S.fast} s` },
 ];
 
 type DisplayPrefsProps = { prefs: AppPrefs; onChange: (changes: Partial<AppPrefs>) => void };
