@@ -1,23 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { fontScaleLimits } from '@/shared/theme';
+import { colors, fontScaleLimits, textStyles } from '@/shared/theme';
 
-import { Typography, type TypographyProps } from './Typography';
+import type { TypographyProps } from './Typography';
 
 /** Text in a slot that cannot reflow, one line by default. At large system sizes it shrinks instead of truncating. */
-export function FittedText({ style, ...typographyProps }: TypographyProps): ReactElement {
+export function FittedText({
+  variant = 'body',
+  color = colors.text,
+  align,
+  maxFontScale = fontScaleLimits.compact,
+  style,
+  ...textProps
+}: TypographyProps): ReactElement {
+  // Fitting does not scale `lineHeight`. In a frame that is rounded below it, the font would shrink to 4 pt.
+  const { lineHeight, ...fontStyle } = textStyles[variant];
+
   return (
-    <Typography
+    <Text
       adjustsFontSizeToFit
       numberOfLines={1}
-      maxFontScale={fontScaleLimits.compact}
-      style={[styles.text, style]}
-      {...typographyProps}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[fontStyle, styles.text, { color, textAlign: align }, style]}
+      {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, includeFontPadding: false },
 });

@@ -2,7 +2,7 @@ import { ALARM_LIMIT_RANGES, type AlarmLimitKey, type AlarmType, type NumericRan
 import { ALARM_NAMES, formatNumber, MMHG_PER_KPA, snapToStep } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
-import { formatPrvcCeiling } from './alarm-text';
+import { computePrvcCeilingCmH2O } from './alarm-text';
 
 const KPA_STEP = 0.1;
 
@@ -47,7 +47,8 @@ export function describeLimitEffect(key: AlarmLimitKey, { patient, settings, ala
   if (key === 'lowVtMlPerKg' || key === 'highVtMlPerKg') {
     return `${formatNumber(alarmLimits[key] * patient.idealWeightKg, 0)} mL`;
   }
-  if (key === 'highPressureCmH2O' && settings.mode === 'PRVC') return `PRVC ceiling ${formatPrvcCeiling(alarmLimits)}`;
+  if (key === 'highPressureCmH2O' && settings.mode === 'PRVC')
+    return `PRVC ceiling ${computePrvcCeilingCmH2O(alarmLimits)}`;
   if (key === 'apnoeaS' && settings.mode === 'PSV') return 'Starts backup';
   return key === 'autoPeepCmH2O' && settings.mode === 'APRV' ? 'Off in APRV' : null;
 }

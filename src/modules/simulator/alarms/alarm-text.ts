@@ -32,9 +32,9 @@ export function formatAlarmSummary(alarms: readonly ActiveAlarm[], co2Unit: Co2U
     .join(' · ');
 }
 
-/** Leaves the space after each separator of `summary` as the only place for a line break. */
+/** Substitutes non-breaking spaces and hyphens, so that `summary` wraps only after a separator. */
 export function preventBreaksWithinAlarms(summary: string): string {
-  return summary.replace(/([^·]) /g, '$1\u00A0');
+  return summary.replace(/([^·]) /g, '$1\u00A0').replace(/-/g, '\u2011');
 }
 
 export function describeAlarm(alarm: ActiveAlarm, co2Unit: Co2Unit): string {
@@ -48,8 +48,8 @@ export function describeAlarm(alarm: ActiveAlarm, co2Unit: Co2Unit): string {
   return `${METRICS[metric].label} ${valueText} · limit ${formatMetricWithUnit(metric, alarm.limit, co2Unit)}`;
 }
 
-export function formatPrvcCeiling({ highPressureCmH2O }: AlarmLimits): string {
-  return `${highPressureCmH2O - PRVC_CEILING_MARGIN_CMH2O} cmH₂O`;
+export function computePrvcCeilingCmH2O({ highPressureCmH2O }: AlarmLimits): number {
+  return highPressureCmH2O - PRVC_CEILING_MARGIN_CMH2O;
 }
 
 /** Why the ventilator is not delivering what was set, if that is so. */
@@ -67,7 +67,7 @@ export function getVentilatorNotice({
   }
   if (!isPressureLimited) return null;
   return {
-    summary: `VT limited by the ${formatPrvcCeiling(scenario.alarmLimits)} ceiling`,
+    summary: `VT limited by the ${computePrvcCeilingCmH2O(scenario.alarmLimits)} cmH₂O ceiling`,
     explanation: `PRVC stops raising its pressure ${PRVC_CEILING_MARGIN_CMH2O} cmH₂O below the high pressure limit. Find out why more is needed before you raise the limit.`,
   };
 }

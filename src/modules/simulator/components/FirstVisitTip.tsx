@@ -22,7 +22,7 @@ export function FirstVisitTip(): ReactElement | null {
     <View style={styles.tip}>
       <Icon name="gesture-tap" size={18} color={color} />
       <Typography variant="captionStrong" color={color} maxFontScale={fontScaleLimits.compact} style={styles.text}>
-        Try it: drag the slider and watch the traces.
+        Try it: change a setting, watch the traces.
       </Typography>
       <IconButton
         icon="close"
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     backgroundColor: toneColors.accent.fill,
   },
   text: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
-  // The touch target overhangs the tip, which stays one line high to keep the slider in view on a short phone.
+  // The touch target overhangs the tip, which stays one line high to keep the stepper in view on a short phone.
   dismissButton: { marginVertical: -space.sm },
 });

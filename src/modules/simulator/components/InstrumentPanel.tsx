@@ -20,12 +20,12 @@ const TABS: { value: PanelTab; label: string }[] = [
 /** The tabs' touch targets extend beyond this height, over the title of the first trace. */
 const TABS_HEIGHT_PT = 36;
 
-/** `legibleHeightPt` is the least height, without tabs, at which the banner, three traces and the readouts read well. */
-const LAYOUTS: Record<WorkspaceLayout, { isDense: boolean; legibleHeightPt: number | null }> = {
-  tallPhone: { isDense: false, legibleHeightPt: 320 },
-  shortPhone: { isDense: true, legibleHeightPt: 264 },
-  landscapePhone: { isDense: true, legibleHeightPt: null },
-  tablet: { isDense: false, legibleHeightPt: null },
+/** `legibleHeightPt` is the height that the panel keeps above the controls. Beside them it takes the full height. */
+const LAYOUTS: Record<WorkspaceLayout, { isDense: boolean; legibleHeightPt: number }> = {
+  tallPhone: { isDense: false, legibleHeightPt: 350 },
+  shortPhone: { isDense: true, legibleHeightPt: 286 },
+  landscapePhone: { isDense: true, legibleHeightPt: 0 },
+  tablet: { isDense: false, legibleHeightPt: 0 },
 };
 
 type InstrumentPanelProps = { layout: WorkspaceLayout; hasTabs: boolean };
@@ -36,10 +36,9 @@ export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): Reac
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
   const { isDense, legibleHeightPt } = LAYOUTS[layout];
-  const flexBasis = legibleHeightPt === null ? 0 : legibleHeightPt + (hasTabs ? TABS_HEIGHT_PT : 0);
 
   return (
-    <View testID="instrument-panel" style={[styles.panel, { flexBasis }]}>
+    <View testID="instrument-panel" style={[styles.panel, { flexBasis: legibleHeightPt }]}>
       <AlarmBanner />
       {view === 'bedside' ? (
         <BedsideMonitor />

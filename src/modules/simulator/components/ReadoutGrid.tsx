@@ -40,7 +40,7 @@ export function ReadoutGrid({ isDense }: { isDense: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: space.xs },
+  grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: 6 },
   row: { flexDirection: 'row', gap: 1 },
   // Fits "Auto-PEEP" and two digits on one line.
   lastColumn: { minWidth: 93 },

@@ -66,7 +66,6 @@ export function SimulatorWorkspace({
             testID="simulator-controls"
             alwaysBounceVertical={false}
             persistentScrollbar
-            style={styles.scrollView}
             contentContainerStyle={!isSideBySide && styles.stackedContent}
           >
             <Toolbar isVertical={isToolbarOnly} hasLoopsButton={variant === 'tutorial' && !isTablet}>
@@ -101,8 +100,6 @@ const styles = StyleSheet.create({
   stackedStepCard: { marginBottom: 6 },
   // The controls give up height before the panel does, down to one row of tiles and the editor.
   stackedControls: { flexShrink: 1000, minHeight: 128 },
-  // A ScrollView grows by default, and Yoga would then size its parent to all the available height.
-  scrollView: { flexGrow: 0 },
   stackedContent: { paddingBottom: 6 },
   sideControls: { width: '44%', minWidth: 304, maxWidth: 380 },
   toolbarColumn: { width: 76 },

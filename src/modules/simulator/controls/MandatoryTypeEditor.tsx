@@ -32,6 +32,6 @@ export function MandatoryTypeEditor({ settings, onChange }: ControlProps): React
 }
 
 const styles = StyleSheet.create({
-  // Gives it the height of a SettingEditor, so that selecting its tile moves nothing.
-  editor: { marginBottom: -2 },
+  // The height of a SettingEditor, so that selecting its tile moves nothing.
+  editor: { minHeight: 58 },
 });

@@ -87,7 +87,7 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
 }
 
 const styles = StyleSheet.create({
-  caption: { minHeight: 32, justifyContent: 'center', borderRadius: space.sm },
+  caption: { minHeight: 32, justifyContent: 'center', gap: 1, borderRadius: space.sm },
   errorCaption: { paddingHorizontal: space.xs, backgroundColor: toneColors.error.fill },
   // The touch target is taller than the thumb, and overlaps the caption and the card's padding.
   slider: { marginTop: -8, marginBottom: -10 },
