@@ -13,9 +13,12 @@ const SENSOR_GAIN = 1 - computeDecayFactor(TICK_S, 0.04);
 const SENSOR_FRACTION_OF_DEAD_SPACE = 0.1;
 /** Flow of less than this fraction of the dead space a second leaves the gas at the sensor unchanged. */
 const STILL_FLOW_FRACTION_PER_S = 0.03;
-/** After this long without flow the circuit's fresh gas clears the sensor, so apnoea reads zero. */
-const STILL_WASHOUT_TICKS = convertSecondsToTicks(2.5);
-const STILL_WASHOUT_DECAY = computeDecayFactor(TICK_S, 0.3);
+/**
+ * After this long without flow the circuit's fresh gas clears the sensor, so apnoea reads zero. It exceeds the
+ * expiratory pause at a rate of 8, where the plateau must last until the next inspiration.
+ */
+const STILL_WASHOUT_TICKS = convertSecondsToTicks(3.6);
+const STILL_WASHOUT_DECAY = computeDecayFactor(TICK_S, 0.12);
 
 /** CO2 at the airway, driven by the lung's own flow. */
 export class Capnogram {

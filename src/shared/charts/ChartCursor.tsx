@@ -60,7 +60,7 @@ export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: 
         style={StyleSheet.absoluteFill}
       >
         <ChartLabels labels={buildReadingLabels(lanes, layout, index)} />
-        <Animated.View style={[styles.cursor, cursorStyle]}>
+        <Animated.View testID="cursor-line" style={[styles.cursor, cursorStyle]}>
           <CursorLines lanes={lanes} layout={layout} displayedIndex={displayedIndex} />
         </Animated.View>
       </View>

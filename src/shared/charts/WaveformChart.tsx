@@ -17,7 +17,10 @@ type WaveformChartProps = Waveforms & {
   cursor?: Cursor;
 };
 
-/** Static lanes on a shared time axis, on the panel's background. Fills its parent. */
+/**
+ * Static lanes on a shared time axis, on the panel's background. Fills its parent. It redraws when `lanes` or `timeAxis`
+ * changes identity, so create both above the component that holds the cursor's index.
+ */
 export function WaveformChart(props: WaveformChartProps): ReactElement {
   return <MeasuredView>{(size) => <SizedWaveformChart {...props} size={size} />}</MeasuredView>;
 }

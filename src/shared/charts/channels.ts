@@ -20,7 +20,9 @@ export type ChannelFormat = Pick<Lane, 'title' | 'unit' | 'precision' | 'isValue
   };
 
 /** Fixed, so that the R wave has one height. */
-const ECG_SCALE_MV: Scale = { min: -0.3, max: 1.05 };
+const ECG_SCALE_MV: Scale = { min: -0.4, max: 1.15 };
+
+const PLETH_SCALE: Scale = { min: -0.12, max: 1 };
 
 const CO2_AXES: Record<Co2Unit, { lowestMax: number; step: number }> = {
   mmHg: { lowestMax: 50, step: 10 },
@@ -70,7 +72,7 @@ const CHANNEL_FORMATS: Record<Exclude<LaneChannel, 'co2'>, Omit<ChannelFormat, '
     precision: 2,
     variant: 'line',
     isValueAxisHidden: true,
-    fitScale: () => ({ min: 0, max: 1 }),
+    fitScale: () => PLETH_SCALE,
   },
 };
 

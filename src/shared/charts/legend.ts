@@ -1,7 +1,6 @@
 import { appendUnit, formatNumber } from '@/shared/format';
 
 import type { Lane, Series, SeriesStyle } from './lane';
-import { MARK_GLYPHS } from './marks';
 import type { Label, TextSpan } from './scene';
 import type { WaveformLayout } from './waveform-layout';
 
@@ -13,7 +12,7 @@ export function createLegendSpan({ name, color, variant }: SeriesStyle): TextSpa
   return { text: `${EN_SPACE} ${SERIES_GLYPHS[variant]} ${name}`, color, variant: 'axis' };
 }
 
-/** The key to each lane's named series and marks. */
+/** The key to each lane's named series. */
 export function buildLegendLabels(lanes: readonly Lane<SeriesStyle>[], layout: WaveformLayout): Label[] {
   return alignWithTitles(lanes, layout, (lane) =>
     lane.series.filter(({ name }) => name !== undefined).map(createLegendSpan),
@@ -50,25 +49,14 @@ function formatReading({ values }: Series, index: number, precision: number): st
   return formatNumber(Number.isNaN(value) ? null : value, precision);
 }
 
-/** The key to a lane's marks goes in the title row just beneath them, or for the last lane in its own. */
-function alignWithTitles<AnyLane extends Lane<SeriesStyle>>(
+function alignWithTitles<AnyLane>(
   lanes: readonly AnyLane[],
   { plots, titleOffset }: WaveformLayout,
   buildSpans: (lane: AnyLane) => TextSpan[],
 ): Label[] {
   return lanes.flatMap((lane, laneIndex): Label[] => {
     const { x, y, width } = plots[laneIndex]!;
-    const markSets = [lanes[laneIndex - 1], laneIndex === lanes.length - 1 ? lane : undefined].flatMap(
-      (markedLane) => markedLane?.markSets ?? [],
-    );
-    const spans = [
-      ...markSets.map(({ name, color, symbol }): TextSpan => ({
-        text: `${EN_SPACE} ${MARK_GLYPHS[symbol]} ${name}`,
-        color,
-        variant: 'axis',
-      })),
-      ...buildSpans(lane),
-    ];
+    const spans = buildSpans(lane);
     return spans.length > 0 ? [{ x: x + width, y: y - titleOffset, align: 'right', spans }] : [];
   });
 }

@@ -6,6 +6,7 @@ import {
   createAxisLabel,
   createRule,
   formatTickValue,
+  LAST_LABEL_OVERHANG,
   PLOT_RIGHT_MARGIN,
   projectX,
   VALUE_AXIS_WIDTH,
@@ -25,17 +26,20 @@ const TITLE_ROW_HEIGHT = 24;
 const TITLE_OFFSET = 14;
 const X_AXIS_HEIGHT = 20;
 const X_LABEL_OFFSET = 11;
-const LAST_LABEL_OVERHANG = 4;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 1.45;
 
 /** Sets `loops` side by side, or one above another where that gives squarer plots. */
 export function layOutLoops(loops: readonly LoopAxes[], size: Size): LoopLayout {
   const plots = loops.map(({ xAxis, yAxis }, loopIndex): Plot => {
     const cell = computeCell(size, loopIndex, loops.length);
+    const width = cell.width - VALUE_AXIS_WIDTH - PLOT_RIGHT_MARGIN;
+    const availableHeight = cell.height - TITLE_ROW_HEIGHT - X_AXIS_HEIGHT;
+    const height = Math.min(availableHeight, MAX_HEIGHT_TO_WIDTH_RATIO * width);
     return {
       x: cell.x + VALUE_AXIS_WIDTH,
-      y: cell.y + TITLE_ROW_HEIGHT,
-      width: cell.width - VALUE_AXIS_WIDTH - PLOT_RIGHT_MARGIN,
-      height: cell.height - TITLE_ROW_HEIGHT - X_AXIS_HEIGHT,
+      y: cell.y + TITLE_ROW_HEIGHT + (availableHeight - height) / 2,
+      width,
+      height,
       xScale: xAxis.scale,
       yScale: yAxis.scale,
     };

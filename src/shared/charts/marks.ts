@@ -1,7 +1,7 @@
 import { clamp } from '@/engine';
 
 import { projectX, type Plot } from './plot';
-import { TRACE_WIDTH, type Point, type Shape } from './scene';
+import { TRACE_WIDTH, type Point, type Shape, type TextSpan } from './scene';
 
 export type MarkSymbol = 'triangle' | 'cross' | 'diamond';
 
@@ -12,7 +12,7 @@ export const MARK_ROW_HEIGHT = 8;
 
 const MARK_RADIUS = 3.25;
 
-export const MARK_GLYPHS: Record<MarkSymbol, string> = { triangle: '▲', cross: '×', diamond: '◆' };
+const MARK_GLYPHS: Record<MarkSymbol, string> = { triangle: '▲', cross: '×', diamond: '◆' };
 
 const MARK_CENTER_OFFSET = 5.5;
 
@@ -23,6 +23,12 @@ const MARK_OUTLINES: Record<MarkSymbol, [x: number, y: number][][]> = {
   cross: [[[-0.8, -0.8], [0.8, 0.8]], [[-0.8, 0.8], [0.8, -0.8]]],
   diamond: [[[0, -1.1], [1.1, 0], [0, 1.1], [-1.1, 0]]],
 };
+
+const EM_SPACE = '\u2003';
+
+export function createMarkLegendSpan({ name, symbol, color }: MarkSet): TextSpan {
+  return { text: `${EM_SPACE}${MARK_GLYPHS[symbol]} ${name}`, color, variant: 'axis' };
+}
 
 export function buildMarkShapes({ symbol, color, indexes }: MarkSet, plot: Plot): Shape[] {
   const centerY = plot.y + plot.height + MARK_CENTER_OFFSET;

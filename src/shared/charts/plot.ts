@@ -17,6 +17,9 @@ export const PLOT_RIGHT_MARGIN = 10;
 
 export const AXIS_LABEL_GAP = 5;
 
+/** How far the last label of a horizontal axis, which carries the unit, extends past its tick. */
+export const LAST_LABEL_OVERHANG = 4;
+
 const MIN_GRID_SPACING = 12;
 
 export function projectX({ x, width, xScale }: Plot, value: number): number {

@@ -1,6 +1,6 @@
 import { panelColors } from '@/shared/theme';
 
-import { createAxisLabel, createRule, formatTickValue } from './plot';
+import { createAxisLabel, createRule, formatTickValue, LAST_LABEL_OVERHANG } from './plot';
 import type { Rect, Scene } from './scene';
 
 /** The sample at `index` lies at `startS + index / samplesPerSecond`. Use negative times for the past. */
@@ -12,14 +12,12 @@ const TICK_OFFSET = 2;
 const TICK_LENGTH = 3;
 const LABEL_OFFSET = 11.5;
 const MIN_LABEL_SPACING = 44;
-/** How far the last label, which carries the unit, extends past its tick. */
-const LAST_LABEL_OVERHANG = 4;
 const TICKS_PER_LABEL_OPTIONS = [1, 2, 5, 10, 20];
 const MAX_TICKS_PER_LABEL = 60;
 
 const SECONDS = { durationS: 1, symbol: 's' };
 const MINUTES = { durationS: 60, symbol: 'min' };
-const MAX_DURATION_IN_SECONDS_S = 120;
+const MINUTE_AXIS_THRESHOLD_S = 120;
 
 export function countAxisSamples({ startS, endS, samplesPerSecond }: TimeAxis): number {
   return Math.round((endS - startS) * samplesPerSecond);
@@ -27,7 +25,7 @@ export function countAxisSamples({ startS, endS, samplesPerSecond }: TimeAxis): 
 
 /** A tick for each second, or each minute of a long axis, beneath `rect`. */
 export function buildTimeAxis({ startS, endS }: TimeAxis, rect: Rect): Scene {
-  const unit = endS - startS > MAX_DURATION_IN_SECONDS_S ? MINUTES : SECONDS;
+  const unit = endS - startS > MINUTE_AXIS_THRESHOLD_S ? MINUTES : SECONDS;
   const start = startS / unit.durationS;
   const end = endS / unit.durationS;
   const tickSpacing = rect.width / (end - start);

@@ -1,9 +1,9 @@
 import { panelColors, type TextVariant } from '@/shared/theme';
 
 import type { Lane, SeriesStyle } from './lane';
-import { MARK_ROW_HEIGHT } from './marks';
+import { createMarkLegendSpan, MARK_ROW_HEIGHT } from './marks';
 import { buildValueAxis, PLOT_RIGHT_MARGIN, VALUE_AXIS_WIDTH, type Plot } from './plot';
-import { mergeScenes, type Label, type Scene, type Size } from './scene';
+import { mergeScenes, type Scene, type Size, type TextSpan } from './scene';
 import { buildTimeAxis, countAxisSamples, TIME_AXIS_HEIGHT, type TimeAxis } from './time-axis';
 
 type TitleStyle = {
@@ -43,10 +43,11 @@ export function layOutWaveforms(lanes: readonly Lane<SeriesStyle>[], timeAxis: T
   const plots: Plot[] = [];
   const scenes: Scene[] = [];
   let top = 0;
-  for (const lane of lanes) {
+  for (const [laneIndex, lane] of lanes.entries()) {
     const plot = { x: VALUE_AXIS_WIDTH, y: top + titleStyle.titleRowHeight, width, height, xScale, yScale: lane.scale };
     plots.push(plot);
-    scenes.push({ shapes: [], labels: [createTitleLabel(lane, plot, titleStyle)] });
+    const spans = [...createTitleSpans(lane, titleStyle), ...createMarkLegendSpans(lanes, laneIndex)];
+    scenes.push({ shapes: [], labels: [{ x: plot.x, y: plot.y - titleStyle.titleOffset, align: 'left', spans }] });
     if (!lane.isValueAxisHidden) scenes.push(buildValueAxis(plot));
     top += laneHeight + getMarkRowHeight(lane);
   }
@@ -58,14 +59,15 @@ export function getMarkRowHeight({ markSets = [] }: Lane<SeriesStyle>): number {
   return markSets.length > 0 ? MARK_ROW_HEIGHT : 0;
 }
 
-function createTitleLabel({ title, unit, color }: Lane<SeriesStyle>, plot: Plot, style: TitleStyle): Label {
-  return {
-    x: plot.x,
-    y: plot.y - style.titleOffset,
-    align: 'left',
-    spans: [
-      { text: title, color, variant: style.titleVariant },
-      { text: ` ${unit}`, color: panelColors.label, variant: style.unitVariant },
-    ],
-  };
+function createTitleSpans({ title, unit, color }: Lane<SeriesStyle>, style: TitleStyle): TextSpan[] {
+  return [
+    { text: title, color, variant: style.titleVariant },
+    { text: ` ${unit} `, color: panelColors.label, variant: style.unitVariant },
+  ];
+}
+
+/** The key to a lane's marks follows the title just beneath them, or for the last lane its own title. */
+function createMarkLegendSpans(lanes: readonly Lane<SeriesStyle>[], laneIndex: number): TextSpan[] {
+  const markedLanes = [lanes[laneIndex - 1], laneIndex === lanes.length - 1 ? lanes[laneIndex] : undefined];
+  return markedLanes.flatMap((lane) => lane?.markSets ?? []).map(createMarkLegendSpan);
 }

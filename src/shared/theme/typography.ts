@@ -33,7 +33,7 @@ export const textStyles = {
   settingValue: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 20, fontVariant: ['tabular-nums'] },
   readoutSmall: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20, fontVariant: ['tabular-nums'] },
   readout: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
-  readoutMedium: { fontFamily: fontFamilies.bold, fontSize: 25, lineHeight: 30, fontVariant: ['tabular-nums'] },
+  readoutMedium: { fontFamily: fontFamilies.bold, fontSize: 23, lineHeight: 28, fontVariant: ['tabular-nums'] },
   readoutLarge: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 38, fontVariant: ['tabular-nums'] },
   readoutExtraLarge: { fontFamily: fontFamilies.bold, fontSize: 56, lineHeight: 62, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;

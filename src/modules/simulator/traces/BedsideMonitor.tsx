@@ -6,7 +6,7 @@ import type { Size } from '@/shared/charts/scene';
 import { space } from '@/shared/theme';
 
 import { useSessionState } from '../session/SessionProvider';
-import { VentilatorStrip } from './bedside/VentilatorStrip';
+import { VentilatorStrip, type VentilatorStripVariant } from './bedside/VentilatorStrip';
 import { VitalSigns, type VitalSignsVariant } from './bedside/VitalSigns';
 import { FrozenTraces } from './frozen/FrozenTraces';
 import { SweepChart } from './live/SweepChart';
@@ -20,10 +20,13 @@ const MIN_REGULAR_HEIGHT = 380;
 
 const MIN_LARGE_SIZE: Size = { width: 560, height: 520 };
 
+/** Above this ratio of height to width, four lanes alone would be stretched out of shape. */
+const TALL_ASPECT_RATIO = 1.7;
+
 /** Fills its parent. */
 export function BedsideMonitor(): ReactElement {
   const isFrozen = useSessionState((state) => state.isFrozen);
-  if (!isFrozen) return <MeasuredView>{(size) => <LiveMonitor variant={chooseVariant(size)} />}</MeasuredView>;
+  if (!isFrozen) return <MeasuredView>{(size) => <LiveMonitor size={size} />}</MeasuredView>;
 
   return (
     <>
@@ -33,25 +36,28 @@ export function BedsideMonitor(): ReactElement {
   );
 }
 
-function chooseVariant({ width, height }: Size): VitalSignsVariant {
-  if (height < MIN_REGULAR_HEIGHT) return 'compactColumn';
-  return width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height ? 'largeColumn' : 'column';
+function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip: VentilatorStripVariant } {
+  if (height < MIN_REGULAR_HEIGHT) return { vitalSigns: 'compactColumn', strip: 'compact' };
+  if (height > TALL_ASPECT_RATIO * width) return { vitalSigns: 'column', strip: 'tall' };
+  const isLarge = width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height;
+  return { vitalSigns: isLarge ? 'largeColumn' : 'column', strip: 'regular' };
 }
 
-function LiveMonitor({ variant }: { variant: VitalSignsVariant }): ReactElement {
+function LiveMonitor({ size }: { size: Size }): ReactElement {
   const lanes = useLaneTemplates(MONITOR_CHANNELS);
+  const variants = chooseVariants(size);
 
   return (
     <>
       <View style={styles.monitor}>
         <SweepChart kind="bedside" lanes={lanes} />
-        <VitalSigns variant={variant} />
+        <VitalSigns variant={variants.vitalSigns} />
       </View>
-      <VentilatorStrip isCompact={variant === 'compactColumn'} />
+      <VentilatorStrip variant={variants.strip} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  monitor: { flex: 1, flexDirection: 'row', paddingTop: space.xs },
+  monitor: { flex: 3, flexDirection: 'row', paddingTop: space.xs },
 });

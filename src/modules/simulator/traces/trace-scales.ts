@@ -29,7 +29,8 @@ export function fitLaneScale(source: TraceSource, channel: LaneChannel, options:
 
   const limit = options.highPressureLimitCmH2O;
   const isNearLimit = channel === 'pressure' && extent.max >= LIMIT_VISIBILITY_FRACTION * limit;
-  return isNearLimit && limit > scale.max ? fitZeroBasedScale(extent, limit) : scale;
+  // The overlay's three traces need the whole height of the lane.
+  return isNearLimit && !options.hasEffortOverlay && limit > scale.max ? fitZeroBasedScale(extent, limit) : scale;
 }
 
 /** Also fits `referenceLoop`, and the last whole breath however long ago it began. */

@@ -1,33 +1,70 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import type { ExplainedMetricKey } from '@/content/readouts';
+import { BREATH_CHANNELS, type BreathChannel } from '@/shared/charts/breath-loops';
 import { panelColors, space } from '@/shared/theme';
 
-import { Readout } from '../../components/Readout';
+import { Readout, type ReadoutVariant } from '../../components/Readout';
 import { useSessionState } from '../../session/SessionProvider';
 import { SweepChart } from '../live/SweepChart';
 import { useLaneTemplates } from '../use-lane-templates';
 
-const CHANNELS = ['pressure'] as const;
+export type VentilatorStripVariant = 'compact' | 'regular' | 'tall';
 
-const METRIC_ROWS = [
-  ['pip', 'autoPeep'],
-  ['vte', 'totalRate'],
-] as const;
+type StripLayout = {
+  frame: ViewStyle;
+  title: string;
+  channels: readonly BreathChannel[];
+  metricRows: ExplainedMetricKey[][];
+  readoutVariant: ReadoutVariant;
+  readoutsWidth: number;
+};
 
-/** The airway pressure trace and four readouts. `isCompact` sets the readouts in one row. */
-export function VentilatorStrip({ isCompact }: { isCompact: boolean }): ReactElement {
+const VARIANTS: Record<VentilatorStripVariant, StripLayout> = {
+  compact: {
+    frame: { minHeight: 54 },
+    title: 'Paw',
+    channels: ['pressure'],
+    metricRows: [['pip', 'autoPeep', 'vte', 'totalRate']],
+    readoutVariant: 'dense',
+    readoutsWidth: 236,
+  },
+  regular: {
+    frame: { flexGrow: 0.15 },
+    title: 'Ventilator',
+    channels: ['pressure'],
+    metricRows: [
+      ['pip', 'autoPeep'],
+      ['vte', 'totalRate'],
+    ],
+    readoutVariant: 'regular',
+    readoutsWidth: 184,
+  },
+  tall: {
+    frame: { flex: 2.2 },
+    title: 'Ventilator',
+    channels: BREATH_CHANNELS,
+    metricRows: [['pip'], ['autoPeep'], ['totalRate'], ['vte']],
+    readoutVariant: 'regular',
+    readoutsWidth: 112,
+  },
+};
+
+/** The ventilator as the bedside view shows it. Its first lane names the mode. */
+export function VentilatorStrip({ variant }: { variant: VentilatorStripVariant }): ReactElement {
+  const { frame, title, channels, metricRows, readoutVariant, readoutsWidth } = VARIANTS[variant];
   const mode = useSessionState((state) => state.snapshot.scenario.settings.mode);
-  const lanes = useLaneTemplates(CHANNELS).map((lane) => ({ ...lane, title: 'Ventilator', unit: mode }));
+  const lanes = useLaneTemplates(channels).map((lane, index) => (index === 0 ? { ...lane, title, unit: mode } : lane));
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, frame]}>
       <SweepChart kind="ventilatorStrip" lanes={lanes} />
-      <View style={[styles.readouts, isCompact && styles.compactReadouts]}>
-        {(isCompact ? [METRIC_ROWS.flat()] : METRIC_ROWS).map((metrics) => (
+      <View style={[styles.readouts, { width: readoutsWidth }]}>
+        {metricRows.map((metrics) => (
           <View key={metrics[0]} style={styles.row}>
             {metrics.map((metric) => (
-              <Readout key={metric} metric={metric} variant={isCompact ? 'dense' : 'regular'} />
+              <Readout key={metric} metric={metric} variant={readoutVariant} />
             ))}
           </View>
         ))}
@@ -37,8 +74,7 @@ export function VentilatorStrip({ isCompact }: { isCompact: boolean }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', minHeight: 54, paddingTop: 2, borderTopWidth: 1, borderTopColor: panelColors.grid },
-  readouts: { width: 192, justifyContent: 'center', gap: 1, paddingRight: 6, paddingBottom: space.xs },
-  compactReadouts: { width: 226 },
-  row: { flexDirection: 'row' },
+  strip: { flexDirection: 'row', paddingTop: 2, borderTopWidth: 1, borderTopColor: panelColors.grid },
+  readouts: { justifyContent: 'space-evenly', gap: 1, paddingRight: 6, paddingBottom: space.xs },
+  row: { flexDirection: 'row', gap: 2 },
 });

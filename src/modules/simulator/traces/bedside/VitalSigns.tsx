@@ -12,7 +12,13 @@ import { useSession } from '../../session/SessionProvider';
 /** The columns have one number beside each trace. */
 export type VitalSignsVariant = 'row' | 'compactColumn' | 'column' | 'largeColumn';
 
-type VariantStyle = { frame: ViewStyle; valueVariant: TextVariant; pressureVariant: TextVariant; isUnitBelow: boolean };
+type VariantStyle = {
+  frame: ViewStyle;
+  cell: ViewStyle;
+  valueVariant: TextVariant;
+  pressureVariant: TextVariant;
+  isUnitBelow: boolean;
+};
 
 type VitalSignProps = {
   metric: ExplainedMetricKey;
@@ -20,23 +26,37 @@ type VitalSignProps = {
   variant: VitalSignsVariant;
 };
 
+/** The negative margin reclaims part of the chart's right margin. */
+const COLUMN_FRAME: ViewStyle = { justifyContent: 'space-around', marginLeft: -6 };
+
+const COLUMN_CELL: ViewStyle = { alignItems: 'flex-end' };
+
 /** Each column is as wide as "188/105" in its `pressureVariant`. */
 const VARIANTS: Record<VitalSignsVariant, VariantStyle> = {
   row: {
     frame: { flexDirection: 'row', paddingLeft: 6, paddingTop: space.xs, borderTopWidth: 1 },
+    cell: { flexGrow: 1, flexShrink: 1 },
     valueVariant: 'readout',
     pressureVariant: 'readout',
     isUnitBelow: false,
   },
   compactColumn: {
-    frame: { width: 108 },
+    frame: { ...COLUMN_FRAME, width: 106 },
+    cell: COLUMN_CELL,
     valueVariant: 'readoutMedium',
     pressureVariant: 'readout',
     isUnitBelow: false,
   },
-  column: { frame: { width: 128 }, valueVariant: 'readoutLarge', pressureVariant: 'readoutMedium', isUnitBelow: true },
+  column: {
+    frame: { ...COLUMN_FRAME, width: 118 },
+    cell: { ...COLUMN_CELL, paddingVertical: 2 },
+    valueVariant: 'readoutLarge',
+    pressureVariant: 'readoutMedium',
+    isUnitBelow: true,
+  },
   largeColumn: {
-    frame: { width: 166 },
+    frame: { ...COLUMN_FRAME, width: 168 },
+    cell: { ...COLUMN_CELL, paddingVertical: 6 },
     valueVariant: 'readoutExtraLarge',
     pressureVariant: 'readoutLarge',
     isUnitBelow: true,
@@ -71,7 +91,7 @@ export function VitalSigns({ variant }: { variant: VitalSignsVariant }): ReactEl
 function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
   const session = useSession();
   const { label, text, unit, valueColor, backgroundColor, accessibilityLabel } = display;
-  const { valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
+  const { cell, valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
   const isPressure = metric === 'meanBp';
 
   return (
@@ -79,11 +99,7 @@ function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
       aria-label={accessibilityLabel}
       accessibilityHint="Explains this number"
       onPress={() => session.setExplainedMetric(metric)}
-      style={[
-        styles.cell,
-        variant === 'row' && (isPressure ? styles.wideRowCell : styles.rowCell),
-        { backgroundColor },
-      ]}
+      style={[styles.cell, cell, { backgroundColor }]}
     >
       <FittedText variant="tabLabel" color={valueColor}>
         {isUnitBelow ? label : `${label} ${unit}`}
@@ -103,7 +119,5 @@ function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { gap: 2, paddingRight: 6, paddingBottom: space.xs, borderColor: panelColors.grid },
-  cell: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: 6, borderRadius: space.sm },
-  rowCell: { alignItems: 'flex-start', minHeight: MIN_TOUCH_TARGET },
-  wideRowCell: { alignItems: 'flex-start', flex: 1.3 },
+  cell: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 6, borderRadius: space.sm },
 });

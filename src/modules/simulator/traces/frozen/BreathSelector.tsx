@@ -31,7 +31,7 @@ export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSel
         variant="plain"
         color={panelColors.text}
         disabled={!previousBreath}
-        onPress={() => previousBreath && onMoveCursor(previousBreath.peakIndex)}
+        onPress={() => previousBreath && onMoveCursor(previousBreath.selectionIndex)}
       />
       {breath ? (
         <BreathLabel breath={breath} position={`Breath ${breaths.indexOf(breath) + 1} of ${breaths.length}`} />
@@ -51,7 +51,7 @@ export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSel
         variant="plain"
         color={panelColors.text}
         disabled={!nextBreath}
-        onPress={() => nextBreath && onMoveCursor(nextBreath.peakIndex)}
+        onPress={() => nextBreath && onMoveCursor(nextBreath.selectionIndex)}
       />
     </View>
   );

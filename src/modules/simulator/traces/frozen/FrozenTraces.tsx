@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { convertSecondsToTicks, TICKS_PER_SECOND } from '@/engine';
 import type { LaneChannel } from '@/shared/charts/channels';
 import type { Lane } from '@/shared/charts/lane';
 import { MeasuredView } from '@/shared/charts/MeasuredView';
+import { countAxisSamples, type TimeAxis } from '@/shared/charts/time-axis';
 import { WaveformChart } from '@/shared/charts/WaveformChart';
 import { formatNumber } from '@/shared/format';
 import { usePrefs } from '@/storage';
@@ -25,13 +26,17 @@ import { FrozenLoops } from './FrozenLoops';
 type FrozenTracesProps = { kind: ChartKind; channels: readonly LaneChannel[] };
 
 type FrozenChartsProps = {
-  durationS: number;
+  timeAxis: TimeAxis;
   lanes: readonly Lane[];
   pressureLane: Lane;
   breaths: readonly FrozenBreath[];
   summary: string;
   arrangement: FrozenArrangement;
 };
+
+/** Heights relative to that of the breath selector and loops. */
+const LANE_FLEX = 0.42;
+const TIME_AXIS_FLEX = 0.12;
 
 const SCREEN_READER_STEP_TICKS = convertSecondsToTicks(0.1);
 
@@ -42,8 +47,9 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
   // The buffer changes only together with the snapshot, so what is read from the pair can be memoised.
   const source = useSessionState(useShallow(({ simulation, snapshot }) => ({ simulation, snapshot })));
   const durationS = Math.max(SWEEP_DURATIONS_S.normal, SWEEP_DURATIONS_S[sweepSpeed]);
-  const lanes = templates.map((template) => readLane(template, source, convertSecondsToTicks(durationS)));
-  const breaths = readFrozenBreaths(source, convertSecondsToTicks(durationS));
+  const timeAxis = { startS: -durationS, endS: 0, samplesPerSecond: TICKS_PER_SECOND };
+  const lanes = templates.map((template) => readLane(template, source, countAxisSamples(timeAxis)));
+  const breaths = readFrozenBreaths(source, countAxisSamples(timeAxis));
 
   return (
     <MeasuredView>
@@ -51,7 +57,7 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
         <FrozenCharts
           // The cursor's index has no meaning in a window of another length.
           key={durationS}
-          durationS={durationS}
+          timeAxis={timeAxis}
           lanes={lanes}
           pressureLane={lanes[channels.indexOf('pressure')]!}
           breaths={breaths}
@@ -64,24 +70,22 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
 }
 
 function FrozenCharts({
-  durationS,
+  timeAxis,
   lanes,
   pressureLane,
   breaths,
   summary,
   arrangement,
 }: FrozenChartsProps): ReactElement {
-  const [cursorIndex, setCursorIndex] = useState(() =>
-    findInitialCursorIndex(breaths, convertSecondsToTicks(durationS)),
-  );
+  const [cursorIndex, setCursorIndex] = useState(() => findInitialCursorIndex(breaths, countAxisSamples(timeAxis)));
   const [areLoopsRequested, setLoopsRequested] = useState(false);
 
   const hasRoomForBoth = arrangement === 'below' || arrangement === 'beside';
   const isSwitchedToLoops = !hasRoomForBoth && areLoopsRequested;
   const visibleLanes = isSwitchedToLoops ? [pressureLane] : lanes;
   const areLoopsVisible = hasRoomForBoth || isSwitchedToLoops;
-  const timeText = `${formatNumber(cursorIndex / TICKS_PER_SECOND - durationS, 2)} s`;
-  const waveformsStyle: ViewStyle = { flex: arrangement === 'beside' ? 1 : (visibleLanes.length + 0.3) / 2.4 };
+  const timeText = `${formatNumber(timeAxis.startS + cursorIndex / TICKS_PER_SECOND, 2)} s`;
+  const waveformsFlex = arrangement === 'beside' ? 1 : TIME_AXIS_FLEX + visibleLanes.length * LANE_FLEX;
 
   const switchButton = !hasRoomForBoth && (
     <PanelButton
@@ -97,10 +101,10 @@ function FrozenCharts({
       <FrozenHeader timeText={timeText} action={switchButton} />
       <View style={[styles.fill, arrangement === 'beside' && styles.row]}>
         {!(isSwitchedToLoops && arrangement === 'exclusive') && (
-          <View style={waveformsStyle}>
+          <View style={{ flex: waveformsFlex }}>
             <WaveformChart
               lanes={visibleLanes}
-              timeAxis={{ startS: -durationS, endS: 0, samplesPerSecond: TICKS_PER_SECOND }}
+              timeAxis={timeAxis}
               summary={summary}
               cursor={{ index: cursorIndex, onChange: setCursorIndex, step: SCREEN_READER_STEP_TICKS, timeText }}
             />

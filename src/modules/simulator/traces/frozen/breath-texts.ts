@@ -34,7 +34,7 @@ export const BREATH_KIND_TEXTS: Record<BreathKind, { name: string; description: 
 /** What to say of a breath without findings. */
 export const BREATH_STATUS_TEXTS: Record<FrozenBreath['status'], { summary: string; description: string }> = {
   complete: {
-    summary: 'Tap to see why',
+    summary: 'Nothing flagged',
     description: 'It shows no missed effort, double trigger, flow starvation, air trapping or overdistension.',
   },
   inProgress: {

@@ -13,8 +13,8 @@ export type FrozenBreath = {
   /** Negative for a breath that began before the window. */
   startIndex: number;
   endIndex: number;
-  /** The largest volume within the window, which is the end of inspiration. */
-  peakIndex: number;
+  /** Where the cursor goes to select the breath: the end of inspiration, or else the middle of its visible part. */
+  selectionIndex: number;
   samples: BreathSamples;
 };
 
@@ -40,21 +40,16 @@ export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleC
   };
 
   return [...completedBreaths, currentBreath].flatMap(({ kind, findings, status, startTick, endTick }) => {
-    const visibleStartTick = Math.max(startTick, windowStartTick);
-    const flowsLpm = buffer.readRange('flow', visibleStartTick, endTick);
+    const flowsLpm = buffer.readRange('flow', Math.max(startTick, windowStartTick), endTick);
     if (flowsLpm.every((flowLpm) => Math.abs(flowLpm) < MIN_VISIBLE_FLOW_LPM)) return [];
 
-    const volumesMl = buffer.readRange('volume', visibleStartTick, endTick);
     const bufferedStartTick = Math.max(startTick, buffer.oldestTick + 1);
-    return {
-      kind,
-      findings,
-      status,
-      startIndex: bufferedStartTick - windowStartTick,
-      endIndex: endTick - windowStartTick,
-      peakIndex: visibleStartTick - windowStartTick + volumesMl.indexOf(computeExtent(volumesMl).max),
-      samples: readBreathSamples(buffer, bufferedStartTick, endTick),
-    };
+    const samples = readBreathSamples(buffer, bufferedStartTick, endTick);
+    const startIndex = bufferedStartTick - windowStartTick;
+    const endIndex = endTick - windowStartTick;
+    const peakIndex = startIndex + Math.max(0, samples.volume.indexOf(computeExtent(samples.volume).max) - 1);
+    const selectionIndex = peakIndex >= 0 ? peakIndex : Math.floor(endIndex / 2);
+    return { kind, findings, status, startIndex, endIndex, selectionIndex, samples };
   });
 }
 
@@ -62,8 +57,8 @@ export function findBreathAt(breaths: readonly FrozenBreath[], index: number): F
   return breaths.find(({ startIndex, endIndex }) => index >= startIndex && index < endIndex);
 }
 
-/** The end of inspiration in the last whole breath, or else in the last breath, or else the newest sample. */
+/** Selects the last whole breath, or else the last breath, or else the newest sample. */
 export function findInitialCursorIndex(breaths: readonly FrozenBreath[], sampleCount: number): number {
-  const breath = breaths.findLast(({ status, peakIndex }) => status === 'complete' && peakIndex > 0) ?? breaths.at(-1);
-  return breath?.peakIndex ?? sampleCount - 1;
+  const breath = breaths.findLast(({ status }) => status === 'complete') ?? breaths.at(-1);
+  return breath?.selectionIndex ?? sampleCount - 1;
 }

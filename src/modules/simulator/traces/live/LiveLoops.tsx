@@ -13,19 +13,16 @@ import { layOutLoops } from '@/shared/charts/loop-layout';
 import { buildLoopShapes } from '@/shared/charts/loop-scene';
 import { MeasuredView } from '@/shared/charts/MeasuredView';
 import { PictureCanvas } from '@/shared/charts/PictureCanvas';
-import { TRACE_WIDTH, type Point, type Size } from '@/shared/charts/scene';
+import { TRACE_WIDTH, type Size } from '@/shared/charts/scene';
 import { useShapePicture } from '@/shared/charts/use-shape-picture';
 import { panelColors, traceColors } from '@/shared/theme';
 
 import { fitLoopScale } from '../trace-scales';
 import { useScales } from '../use-lane-templates';
 import { MAX_LAG_TICKS } from './display-clock';
-import { buildLoopTails, readLiveBreaths } from './live-loops';
+import { buildLoopTails, readLiveBreaths, sliceVisibleTail, type LoopTails } from './live-loops';
 import { LiveSummary } from './LiveSummary';
 import { useDisplayClock } from './use-display-clock';
-
-/** `startTick` is the display tick of each tail's first point. */
-type LoopTails = { startTick: number; pointsByLoop: Point[][] };
 
 const HEAD_DIAMETER = 6;
 
@@ -49,14 +46,9 @@ function SizedLiveLoops({ size }: { size: Size }): ReactElement {
     tails.set({ startTick: playedTicks - MAX_LAG_TICKS, pointsByLoop: buildLoopTails(state, layout.plots) });
   });
 
-  const visibleTails = useDerivedValue(() => {
-    const { startTick, pointsByLoop } = tails.get();
-    const pointCount = 1 + Math.max(0, Math.round(displayTick.get() - startTick));
-    return pointsByLoop.map((points) => points.slice(0, pointCount));
-  });
-  const pressureTail = useDerivedValue(() => visibleTails.get()[0] ?? []);
-  const flowTail = useDerivedValue(() => visibleTails.get()[1] ?? []);
-  const heads = useDerivedValue(() => visibleTails.get().flatMap((points) => points.slice(-1)));
+  const pressureTail = useDerivedValue(() => sliceVisibleTail(tails.get(), 0, displayTick.get()));
+  const flowTail = useDerivedValue(() => sliceVisibleTail(tails.get(), 1, displayTick.get()));
+  const heads = useDerivedValue(() => pressureTail.get().slice(-1).concat(flowTail.get().slice(-1)));
 
   return (
     <>

@@ -11,6 +11,9 @@ import type { Point } from '@/shared/charts/scene';
 import type { TraceSource } from '../lane-templates';
 import { MAX_LAG_TICKS } from './display-clock';
 
+/** `startTick` is the display tick of each tail's first point. */
+export type LoopTails = { startTick: number; pointsByLoop: Point[][] };
+
 const PREVIOUS_BREATH_OPACITY = 0.5;
 
 /** The last breath completed before `tick`, or null if its measurements are void or no longer buffered. */
@@ -46,4 +49,13 @@ export function buildLoopTails({ simulation, snapshot: { tick } }: TraceSource, 
       projectPoint(plots[loopIndex]!, xValue, samples[yChannel][index]!),
     ),
   );
+}
+
+export function sliceVisibleTail(
+  { startTick, pointsByLoop }: LoopTails,
+  loopIndex: number,
+  displayTick: number,
+): Point[] {
+  'worklet';
+  return pointsByLoop[loopIndex]?.slice(0, 1 + Math.max(0, Math.round(displayTick - startTick))) ?? [];
 }

@@ -1,0 +1,54 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { alarmColors } from '@/shared/theme';
+import { createSession } from '@test/create-session';
+import { layOutCharts } from '@test/lay-out-charts';
+import { renderWithSession } from '@test/render-session';
+
+import { BedsideMonitor } from './BedsideMonitor';
+
+async function renderMonitor(options, size) {
+  const result = await renderWithSession(<BedsideMonitor />, options);
+  layOutCharts(size);
+  return result;
+}
+
+it.each([
+  { width: 344, height: 260 },
+  { width: 374, height: 450 },
+  { width: 450, height: 1000 },
+  { width: 800, height: 640 },
+])('shows four vital signs and four ventilator readouts at %j', async (size) => {
+  await renderMonitor({}, size);
+
+  expect(screen.getAllByRole('button')).toHaveLength(8);
+  expect(screen.getByText('112/67')).toBeOnTheScreen();
+});
+
+it('highlights a number in alarm', async () => {
+  await renderMonitor({ session: createSession('ards', { fio2: 0.21 }) });
+
+  expect(screen.getByRole('button', { name: /^SpO₂.*alert$/ })).toHaveStyle({ backgroundColor: alarmColors.high.fill });
+});
+
+it('asks for the explanation of a tapped number', async () => {
+  const { session } = await renderMonitor();
+
+  fireEvent.press(screen.getByRole('button', { name: /^BP/ }));
+
+  expect(session.getState().explainedMetric).toBe('meanBp');
+});
+
+it('reads every trace while frozen, with CO2 in the chosen unit', async () => {
+  const { session } = await renderMonitor({ prefs: { co2Unit: 'kPa' } });
+  act(() => session.setFrozen(true));
+  layOutCharts();
+
+  for (let stepIndex = 0; stepIndex < 30; stepIndex += 1) {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  }
+
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
+    text: /ECG II .+ mV; Arterial \d+ mmHg; Pleth .+; CO₂ 4\.\d kPa; Pressure 5\.\d cmH₂O$/,
+  });
+});

@@ -1,0 +1,59 @@
+import { getTreatment } from '@/engine';
+import { createSession } from '@test/create-session';
+
+import { findBreathAt, findInitialCursorIndex, readFrozenBreaths } from './frozen-breaths';
+
+const SAMPLE_COUNT = 1000;
+
+function freezeAfter(session, tickCount) {
+  session.advanceTicks(tickCount);
+  return readFrozenBreaths(session.getState(), SAMPLE_COUNT);
+}
+
+it('lists the breaths that overlap the window, the last one in progress', () => {
+  expect(freezeAfter(createSession(), 200)).toMatchObject([
+    { status: 'complete', startIndex: -200, endIndex: 300 },
+    { status: 'complete', startIndex: 300, endIndex: 800 },
+    { status: 'inProgress', startIndex: 800, endIndex: 1000 },
+  ]);
+});
+
+it('starts the cursor at the end of inspiration in the last whole breath', () => {
+  expect(
+    findInitialCursorIndex(freezeAfter(createSession('healthy-passive', { inspTimeS: 1 }), 200), SAMPLE_COUNT),
+  ).toBe(399);
+});
+
+it.each(['VCV', 'PCV', 'PRVC', 'SIMV', 'PSV', 'APRV'])('selects each %s breath from within the window', (mode) => {
+  const breaths = freezeAfter(createSession('septic-shock-pneumonia', { mode }), 137);
+
+  expect(breaths[0].selectionIndex).toBeGreaterThanOrEqual(0);
+  expect(breaths.map(({ selectionIndex }) => findBreathAt(breaths, selectionIndex))).toEqual(breaths);
+});
+
+it('finds no breath in apnoea, and starts the cursor at the newest sample', () => {
+  const session = createSession('healthy-passive', {}, { apnoeaS: 60 });
+  session.applySettings({ mode: 'PSV' });
+
+  const breaths = freezeAfter(session, 2000);
+
+  expect(breaths).toEqual([]);
+  expect(findInitialCursorIndex(breaths, SAMPLE_COUNT)).toBe(999);
+});
+
+it.each(['healthy-passive', 'healthy-spontaneous'])('finds no breath while %s is disconnected', (patientId) => {
+  const session = createSession(patientId);
+  session.startComplication('disconnection');
+
+  expect(freezeAfter(session, 12_000)).toEqual([]);
+});
+
+it('marks a breath that a disconnection interrupted', () => {
+  const session = createSession();
+  session.advanceTicks(50);
+  session.startComplication('disconnection');
+  session.advanceTicks(300);
+  session.applyTreatment(getTreatment('disconnection'));
+
+  expect(freezeAfter(session, 600).map(({ status }) => status)).toContain('disconnected');
+});

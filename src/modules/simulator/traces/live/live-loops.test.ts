@@ -1,0 +1,35 @@
+import { createBreathLoops } from '@/shared/charts/breath-loops';
+import { buildLoopScene } from '@/shared/charts/loop-scene';
+import { createSession } from '@test/create-session';
+
+import { buildLoopTails, readLastWholeBreath, readLiveBreaths } from './live-loops';
+
+function readStateInInspiration() {
+  const session = createSession();
+  session.advanceTicks(100);
+  return session.getState();
+}
+
+it('draws the current breath over the last whole one', () => {
+  const [wholeBreath, currentBreath] = readLiveBreaths(readStateInInspiration());
+
+  expect(Math.max(...wholeBreath.samples.volume)).toBeCloseTo(500, 0);
+  expect(currentBreath.samples.volume.at(-1)).toBeCloseTo(260, -1);
+});
+
+it('starts a tail where the current breath ends', () => {
+  const state = readStateInInspiration();
+  const { shapes, plots } = buildLoopScene(createBreathLoops(readLiveBreaths(state)), { width: 374, height: 200 });
+
+  expect(buildLoopTails(state, plots)[1][0]).toEqual(shapes.at(-1).points.at(-1));
+});
+
+it('has no breath to draw or hold after a disconnection longer than the sample buffer', () => {
+  const session = createSession();
+  session.startComplication('disconnection');
+  session.advanceTicks(12_000);
+
+  const state = session.getState();
+  expect(readLiveBreaths(state)).toEqual([]);
+  expect(readLastWholeBreath(state, state.snapshot.tick)).toBeNull();
+});
