@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { traceColors } from '@/shared/theme/colors';
 
-import { advanceTime, expect, getReadout, openApp, readReadout, stepSetting, test } from './support';
+import { advanceTime, expect, openApp, test } from './support';
+import { getReadout, readReadout, stepSetting } from './support/simulator';
 
 const MONITOR_CHANNELS = ['ecg', 'arterial', 'pleth', 'co2'] as const;
 

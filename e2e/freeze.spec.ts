@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { advanceTime, expect, loadPatient, openApp, test } from './support';
+import { advanceTime, expect, openApp, test } from './support';
+import { loadPatient } from './support/simulator';
 
 function getCursor(page: Page) {
   return page.getByRole('slider', { name: 'Cursor' });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { layOutCharts } from '@test/lay-out-charts';
@@ -25,7 +26,7 @@ function ChartWithCursor() {
 }
 
 async function fireGesture(testId, sampleIndexes) {
-  const events = sampleIndexes.map((index) => ({ x: VALUE_AXIS_WIDTH + index * SAMPLE_SPACING }));
+  const events = sampleIndexes.map((index) => ({ state: State.ACTIVE, x: VALUE_AXIS_WIDTH + index * SAMPLE_SPACING }));
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
