@@ -1,5 +1,6 @@
 import { ALARM_DIAGRAMS } from './alarm-diagrams';
 import type { DiagramDefinition } from './definition';
+import { GAS_EXCHANGE_DIAGRAMS } from './gas-exchange-diagrams';
 import { MODE_DIAGRAMS } from './mode-diagrams';
 import { WAVEFORM_DIAGRAMS } from './waveform-diagrams';
 
@@ -9,5 +10,6 @@ export { buildDiagram, type Drawing } from './build-diagram';
 export const DIAGRAM_DEFINITIONS: Record<string, DiagramDefinition> = {
   ...MODE_DIAGRAMS,
   ...WAVEFORM_DIAGRAMS,
+  ...GAS_EXCHANGE_DIAGRAMS,
   ...ALARM_DIAGRAMS,
 };
