@@ -8,6 +8,7 @@ import { useRootNavigation } from '@/shared/routes';
 import { SCREEN_PADDING, space } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
+import { ListCell } from '@/shared/ui/ListCell';
 import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
 import { TabHeader } from '@/shared/ui/TabHeader';
@@ -51,6 +52,7 @@ function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactEl
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) =>
         item.type === 'heading' ? (
           <GroupHeading title={item.title} detail={formatTopicCount(item.topicCount)} style={styles.heading} />
