@@ -8,13 +8,15 @@ import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Typography } from '@/shared/ui/Typography';
 
+import { preventNumberBreaks } from '../prevent-number-breaks';
 import { DiagramFigure } from './DiagramFigure';
 import { ItemList } from './ItemList';
 import { TitledSection } from './TitledSection';
 import { useIsTextLarge } from './use-is-text-large';
 
 export function ArticleSection({ section }: { section: TopicSection }): ReactElement {
-  if (section.type === 'warning') return <Notice tone="warning" title={section.heading} message={section.text} />;
+  if (section.type === 'warning')
+    return <Notice tone="warning" title={section.heading} message={preventNumberBreaks(section.text)} />;
 
   return (
     <TitledSection title={section.heading}>
@@ -36,7 +38,7 @@ function SectionContent({ section }: { section: Exclude<TopicSection, { type: 'w
             </Card>
           )}
           {section.paragraphs.map((paragraph) => (
-            <Typography key={paragraph}>{paragraph}</Typography>
+            <Typography key={paragraph}>{preventNumberBreaks(paragraph)}</Typography>
           ))}
         </>
       );
@@ -62,7 +64,7 @@ function ItemTable({ items }: { items: readonly TopicItem[] }): ReactElement {
             {term}
           </Typography>
           <Typography variant="detail" style={hasColumns && styles.textCell}>
-            {text}
+            {preventNumberBreaks(text)}
           </Typography>
         </View>
       ))}

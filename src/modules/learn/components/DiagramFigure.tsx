@@ -7,6 +7,7 @@ import { DIAGRAM_IMAGES } from '@/content/topics/images';
 import { colors, maxWidths, panelColors, radii, space } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
 
+import { preventNumberBreaks } from '../prevent-number-breaks';
 import { ItemList } from './ItemList';
 
 /** On a wide display the image keeps the size that it was drawn at, and the callouts sit beside it. */
@@ -25,7 +26,7 @@ export function DiagramFigure({ diagram }: { diagram: TopicDiagram }): ReactElem
           style={[styles.image, { aspectRatio: width / height }]}
         />
         <Typography variant="detail" color={colors.textSecondary}>
-          {diagram.caption}
+          {preventNumberBreaks(diagram.caption)}
         </Typography>
       </View>
       <View style={isWide && styles.wideCallouts}>

@@ -5,6 +5,8 @@ import type { TopicItem } from '@/content/topics';
 import { colors, fontScaleLimits, radii, space, textStyles } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
 
+import { preventNumberBreaks } from '../prevent-number-breaks';
+
 /** A `callout` number refers to the diagram, and a `step` number to an order. */
 type MarkerVariant = 'bullet' | 'step' | 'callout';
 
@@ -35,9 +37,9 @@ export function ItemList({ items, marker, isStacked = false }: ItemListProps): R
             <Marker variant={marker} number={index + 1} />
           </View>
           <Typography style={styles.text}>
-            <Typography variant="bodyStrong">{term}</Typography>
+            <Typography variant="bodyStrong">{preventNumberBreaks(term)}</Typography>
             {isStacked ? '\n' : ' '}
-            {text}
+            {preventNumberBreaks(text)}
           </Typography>
         </View>
       ))}

@@ -17,6 +17,7 @@ import { DiagramFigure } from '../components/DiagramFigure';
 import { TitledSection } from '../components/TitledSection';
 import { TopicCard } from '../components/TopicCard';
 import { TrySteps } from '../components/TrySteps';
+import { preventNumberBreaks } from '../prevent-number-breaks';
 import { loadTopicLink } from '../topic-link';
 import { findAbbreviations } from '../topic-text';
 
@@ -37,7 +38,7 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
       footer={!isFromTutorial && <Button label="Open in simulator" icon="play" onPress={openSimulator} />}
     >
       <PageTitle title={topic.title} subtitle={topic.summary} />
-      <Typography>{topic.body}</Typography>
+      <Typography>{preventNumberBreaks(topic.body)}</Typography>
       <DiagramFigure diagram={topic.diagram} />
       {topic.sections.map((section) => (
         <ArticleSection key={section.heading} section={section} />
@@ -55,7 +56,7 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
       </TitledSection>
 
       <TitledSection title="Simpler than real life">
-        <Typography>{topic.modelNote}</Typography>
+        <Typography>{preventNumberBreaks(topic.modelNote)}</Typography>
       </TitledSection>
 
       <TitledSection title="Abbreviations">
