@@ -156,8 +156,8 @@ export const TOPIC_CASES = {
     { treatment: 'reconnect', quoted: { vte: 500, spo2: 99 }, alarms: [] },
   ],
   'sudden-deterioration': [
-    { waitS: 40, quoted: { pip: 45, meanBp: 47 } },
+    { waitS: 40, quoted: { pplat: 38, meanBp: 47 }, alarms: ['highPressure'] },
     { settings: { fio2: 1 }, quoted: { meanBp: 47 } },
-    { treatment: 'decompress', quoted: { pip: 19, meanBp: 82 }, alarms: [] },
+    { treatment: 'decompress', quoted: { pplat: 15, meanBp: 82 }, alarms: [] },
   ],
 };

@@ -8,7 +8,8 @@ export const MODE_DIAGRAMS: Record<string, DiagramDefinition> = {
     durationS: 3.4,
     run: {
       patientId: 'inadequate-spontaneous',
-      settings: { mode: 'PCV', inspPressureCmH2O: 13, rateBpm: 6, inspTimeS: 1.2, triggerFlowLpm: 4 },
+      patientOverrides: { muscleEffortCmH2O: 5 },
+      settings: { mode: 'PCV', inspPressureCmH2O: 11, rateBpm: 6, inspTimeS: 0.8, triggerFlowLpm: 4 },
     },
     anchors: [
       ['pressure', locateTrigger()],
