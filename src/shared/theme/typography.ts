@@ -31,6 +31,7 @@ export const textStyles = {
   tabLabel: { fontFamily: fontFamilies.semiBold, fontSize: 11, lineHeight: 14 },
   axis: { fontFamily: fontFamilies.medium, fontSize: 10, lineHeight: 12 },
   settingValue: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 20, fontVariant: ['tabular-nums'] },
+  valueSmall: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 17, fontVariant: ['tabular-nums'] },
   readoutSmall: { fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 20, fontVariant: ['tabular-nums'] },
   readout: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 24, fontVariant: ['tabular-nums'] },
   readoutMedium: { fontFamily: fontFamilies.bold, fontSize: 23, lineHeight: 28, fontVariant: ['tabular-nums'] },

@@ -9,13 +9,21 @@ import type { PanelTab } from '../session/session';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { BedsideMonitor } from '../traces/BedsideMonitor';
 import { VentilatorTraces } from '../traces/VentilatorTraces';
+import { TrendsView } from '../trends/TrendsView';
 import { ReadoutGrid } from './ReadoutGrid';
 import type { WorkspaceLayout } from './use-workspace-layout';
 
-const TABS: { value: PanelTab; label: string }[] = [
+type TabOption = { value: PanelTab; label: string };
+
+const TRENDS_TAB: TabOption = { value: 'trends', label: 'Trends' };
+
+const PHONE_TABS: TabOption[] = [
   { value: 'waveforms', label: 'Waveforms' },
   { value: 'loops', label: 'Loops' },
+  TRENDS_TAB,
 ];
+
+const TABLET_TABS: TabOption[] = [{ value: 'waveforms', label: 'Waveforms and loops' }, TRENDS_TAB];
 
 /** The tabs' touch targets extend beyond this height, over the title of the first trace. */
 const TABS_HEIGHT_PT = 36;
@@ -36,6 +44,8 @@ export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): Reac
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
   const { isDense, legibleHeightPt } = LAYOUTS[layout];
+  const isTablet = layout === 'tablet';
+  const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
 
   return (
     <View testID="instrument-panel" style={[styles.panel, { flexBasis: legibleHeightPt }]}>
@@ -45,10 +55,16 @@ export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): Reac
       ) : (
         <>
           {hasTabs && !isFrozen && (
-            <PanelTabs options={TABS} value={panelTab} onChange={session.setPanelTab} style={styles.tabs} />
+            <PanelTabs
+              options={isTablet ? TABLET_TABS : PHONE_TABS}
+              value={tab}
+              onChange={session.setPanelTab}
+              style={styles.tabs}
+            />
           )}
-          <VentilatorTraces layout={layout === 'tablet' ? 'both' : panelTab} />
-          <ReadoutGrid isDense={isDense} />
+          {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
+          {/* On a phone, five trend lanes need the readouts' height, and show their own values. */}
+          {(isTablet || tab !== 'trends') && <ReadoutGrid isDense={isDense} />}
         </>
       )}
     </View>

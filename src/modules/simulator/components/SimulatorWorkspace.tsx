@@ -8,6 +8,8 @@ import { AlarmSheet } from '../alarms/AlarmSheet';
 import { SettingsCard } from '../controls/SettingsCard';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { useController } from '../session/use-controller';
+import { ToolSheets } from '../tools/ToolSheets';
+import { ToolsSlot } from '../tools/ToolsSlot';
 import { FirstVisitTip } from './FirstVisitTip';
 import { InstrumentPanel } from './InstrumentPanel';
 import { KeepAwake } from './KeepAwake';
@@ -39,6 +41,7 @@ export function SimulatorWorkspace({
   const session = useSession();
   const { patient, settings } = useSessionState((state) => state.snapshot.scenario);
   const isFrozen = useSessionState((state) => state.isFrozen);
+  const isToolsOpen = useSessionState((state) => state.toolsPage !== null);
   const layout = useWorkspaceLayout();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -48,16 +51,20 @@ export function SimulatorWorkspace({
   const isLandscapePhone = layout === 'landscapePhone';
   const isSideBySide = isTablet || isLandscapePhone;
   // Without the settings, a side column that holds only the toolbar gives its width to the frozen traces.
-  const isToolbarOnly = isSideBySide && isFrozen && !stepCard;
+  const isToolbarOnly = isSideBySide && isFrozen && !isToolsOpen && !stepCard;
   const sideStyle = isToolbarOnly ? styles.toolbarColumn : styles.sideControls;
-  const stackedStyle = isFrozen ? null : styles.stackedControls;
+  const stackedStyle = isFrozen && !isToolsOpen ? null : styles.stackedControls;
+
+  function revealCard(): void {
+    scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }
 
   return (
     <View style={styles.workspace}>
       {!isLandscapePhone && header}
       <View style={[styles.body, isSideBySide && styles.sideBySide, isLandscapePhone && styles.headerless]}>
         {!isSideBySide && stepCard ? <View style={styles.stackedStepCard}>{stepCard}</View> : null}
-        <InstrumentPanel layout={layout} hasTabs={variant === 'simulator' && !isTablet} />
+        <InstrumentPanel layout={layout} hasTabs={variant === 'simulator'} />
         <View style={isSideBySide ? sideStyle : stackedStyle}>
           {isLandscapePhone && !isToolbarOnly && header}
           {isSideBySide && stepCard}
@@ -71,22 +78,25 @@ export function SimulatorWorkspace({
             <Toolbar isVertical={isToolbarOnly} hasLoopsButton={variant === 'tutorial' && !isTablet}>
               {toolbarButtons}
             </Toolbar>
-            {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
-            <View style={isFrozen && styles.hidden}>
-              {variant === 'simulator' && <FirstVisitTip />}
-              <SettingsCard
-                patient={patient}
-                settings={settings}
-                layout={isTablet ? 'rows' : 'tiles'}
-                onChange={session.applySettings}
-                onSelectSetting={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
-              />
-            </View>
+            <ToolsSlot isTutorial={variant === 'tutorial'} onShowPage={revealCard}>
+              {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
+              <View style={isFrozen && styles.hidden}>
+                {variant === 'simulator' && <FirstVisitTip />}
+                <SettingsCard
+                  patient={patient}
+                  settings={settings}
+                  layout={isTablet ? 'rows' : 'tiles'}
+                  onChange={session.applySettings}
+                  onSelectSetting={revealCard}
+                />
+              </View>
+            </ToolsSlot>
           </ScrollView>
         </View>
       </View>
       <AlarmSheet />
       <ReadoutSheet />
+      <ToolSheets isTutorial={variant === 'tutorial'} />
       <KeepAwake />
     </View>
   );

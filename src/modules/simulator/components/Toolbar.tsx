@@ -19,6 +19,7 @@ export function Toolbar({ isVertical, hasLoopsButton, children }: ToolbarProps):
   const isFrozen = useSessionState((state) => state.isFrozen);
   const isBedside = useSessionState((state) => state.view === 'bedside');
   const areLoopsShown = useSessionState((state) => state.view === 'ventilator' && state.panelTab === 'loops');
+  const isToolsOpen = useSessionState((state) => state.toolsPage !== null);
 
   function toggleLoops(): void {
     session.setView('ventilator');
@@ -47,6 +48,14 @@ export function Toolbar({ isVertical, hasLoopsButton, children }: ToolbarProps):
         label="Swap view"
         accessibilityHint={isBedside ? 'Shows the ventilator' : 'Shows the bedside monitor'}
         onPress={() => session.setView(isBedside ? 'ventilator' : 'bedside')}
+      />
+      <ToolbarButton
+        icon="stethoscope"
+        label="Tools"
+        isFilled={isToolsOpen}
+        aria-expanded={isToolsOpen}
+        accessibilityHint={isToolsOpen ? 'Shows the settings again' : 'Replaces the settings with bedside tools'}
+        onPress={() => session.setToolsPage(isToolsOpen ? null : 'menu')}
       />
       {children}
     </View>

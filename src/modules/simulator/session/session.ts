@@ -1,18 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
-import {
-  createScenario,
-  loadSimulation,
-  type Scenario,
-  type SimState,
-  type Simulation,
-  type TreatmentType,
-} from '@/engine';
+import { createScenario, loadSimulation, type Scenario, type SimState, type Simulation } from '@/engine';
+
+import { createToolCommands, INITIAL_TOOLS_STATE, type ToolCommands, type ToolsState } from '../tools/tools-state';
 
 export type SimulatorView = 'ventilator' | 'bedside';
 
-export type PanelTab = 'waveforms' | 'loops';
+export type PanelTab = 'waveforms' | 'loops' | 'trends';
 
 export type BreathSamples = Readonly<Record<'pressure' | 'flow' | 'volume', Float32Array>>;
 
@@ -29,27 +24,18 @@ export type SessionState = Readonly<{
   isEffortOverlayVisible: boolean;
   /** A breath held on the loops while the settings change. */
   referenceLoop: BreathSamples | null;
-  /** Treatments that had no effect, since the scenario was loaded. */
-  wrongTreatmentCount: number;
   isAlarmSheetOpen: boolean;
   /** The readout whose explanation sheet is open. */
   explainedMetric: ExplainedMetricKey | null;
-}>;
+}> &
+  ToolsState;
 
-type EngineCommands = Pick<
-  Simulation,
-  | 'advanceTicks'
-  | 'applySettings'
-  | 'applyAlarmLimits'
-  | 'silenceAlarms'
-  | 'requestHold'
-  | 'startComplication'
-  | 'applyTreatment'
->;
+type EngineCommands = Pick<Simulation, 'advanceTicks' | 'applySettings' | 'applyAlarmLimits' | 'silenceAlarms'>;
 
 /** A read-only zustand store and the commands that change it. */
 export type SimulatorSession = Omit<StoreApi<SessionState>, 'setState'> &
-  EngineCommands & {
+  EngineCommands &
+  ToolCommands & {
     /** Starts `scenario` at steady state, unfrozen and with no sheet open. Throws a RangeError if it is invalid. */
     loadScenario(scenario: Scenario): void;
     /** Loads the current patient on default settings and alarm limits. */
@@ -70,11 +56,11 @@ type LoadedState = Omit<SessionState, 'view' | 'panelTab' | 'isRunning' | 'isEff
 function createLoadedState(scenario: Scenario): LoadedState {
   const simulation = loadSimulation(scenario, { hasBedsideSignals: true });
   return {
+    ...INITIAL_TOOLS_STATE,
     simulation,
     snapshot: simulation.getState(),
     isFrozen: false,
     referenceLoop: null,
-    wrongTreatmentCount: 0,
     isAlarmSheetOpen: false,
     explainedMetric: null,
   };
@@ -100,23 +86,15 @@ export function createSimulatorSession(initialScenario: Scenario): SimulatorSess
     setState(createLoadedState(scenario));
   }
 
-  function applyTreatment(treatment: TreatmentType): boolean {
-    const isCorrect = runCommand((simulation) => simulation.applyTreatment(treatment));
-    if (!isCorrect) setState((state) => ({ wrongTreatmentCount: state.wrongTreatmentCount + 1 }));
-    return isCorrect;
-  }
-
   return {
     ...store,
+    ...createToolCommands({ ...store, setState }),
     loadScenario,
     resetPatient: () => loadScenario(createScenario(store.getState().snapshot.scenario.patient)),
     advanceTicks: (tickCount) => runCommand((simulation) => simulation.advanceTicks(tickCount)),
     applySettings: (changes) => runCommand((simulation) => simulation.applySettings(changes)),
     applyAlarmLimits: (changes) => runCommand((simulation) => simulation.applyAlarmLimits(changes)),
     silenceAlarms: () => runCommand((simulation) => simulation.silenceAlarms()),
-    requestHold: (kind) => runCommand((simulation) => simulation.requestHold(kind)),
-    startComplication: (complication) => runCommand((simulation) => simulation.startComplication(complication)),
-    applyTreatment,
     setView: (view) => setState({ view }),
     setPanelTab: (panelTab) => setState({ panelTab }),
     setFrozen: (isFrozen) => setState({ isFrozen }),

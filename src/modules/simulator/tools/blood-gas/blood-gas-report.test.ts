@@ -1,0 +1,63 @@
+import { getPatient, PATIENTS } from '@/content/patients';
+import { createScenario, loadSimulation, type VentSettings } from '@/engine';
+
+import { sampleBloodGas } from './blood-gas';
+import { buildBloodGasRows, interpretBloodGas } from './blood-gas-report';
+
+const NORMAL_GAS = { tick: 0, ph: 7.4, paco2: 40, pao2: 90, hco3: 24, spo2: 97, fio2: 21, isSettling: false };
+
+function createSimulation(patientId: string, settings: Partial<VentSettings> = {}) {
+  return loadSimulation(createScenario(getPatient(patientId), settings));
+}
+
+function interpretPatient(patientId: string, settings: Partial<VentSettings>) {
+  return interpretBloodGas(sampleBloodGas(createSimulation(patientId, settings)), getPatient(patientId), 'mmHg');
+}
+
+it.each<[string, Partial<VentSettings>, RegExp]>([
+  ['healthy-passive', {}, /^Normal/],
+  ['healthy-passive', { rateBpm: 7 }, /^Acute respiratory acidosis/],
+  ['healthy-passive', { rateBpm: 20 }, /^Acute respiratory alkalosis/],
+  ['copd', {}, /^Chronic respiratory acidosis/],
+  ['copd', { mode: 'VCV', tidalVolumeMl: 330 }, /^Acute-on-chronic/],
+  ['septic-shock-pneumonia', {}, /^Metabolic acidosis/],
+  ['septic-shock-pneumonia', { tidalVolumeMl: 320 }, /^Mixed respiratory and metabolic acidosis/],
+])('interprets %s on %j', (patientId, settings, expected) => {
+  expect(interpretPatient(patientId, settings).title).toMatch(expected);
+});
+
+it('attributes the alkalosis of overventilated COPD to retained bicarbonate', () => {
+  const gas = { ...NORMAL_GAS, ph: 7.48, hco3: 29 };
+
+  expect(interpretBloodGas(gas, getPatient('copd'), 'mmHg').message).toMatch(/below this patient’s usual level/);
+});
+
+it.each([
+  [55, 21, 'Hypoxaemia.'],
+  [70, 60, 'Mild hypoxaemia.'],
+  [100, 60, 'PaO₂ is adequate, but low for the FiO₂.'],
+  [120, 30, 'No hypoxaemia.'],
+])('describes PaO2 %d on FiO2 %d', (pao2, fio2, expected) => {
+  expect(interpretBloodGas({ ...NORMAL_GAS, pao2, fio2 }, getPatient('ards'), 'mmHg').message).toBe(expected);
+});
+
+it('reports gas pressures, their ranges and the P/F ratio in kPa', () => {
+  expect(buildBloodGasRows({ ...NORMAL_GAS, paco2: 60, pao2: 75, fio2: 50 }, 'kPa')).toEqual(
+    expect.arrayContaining([
+      { name: 'PaCO₂', valueText: '8.0', rangeText: '4.7–6.0 kPa', status: 'high' },
+      { name: 'P/F ratio', valueText: '20.0', rangeText: '40.0 kPa or more', status: 'low' },
+    ]),
+  );
+});
+
+it.each(PATIENTS.map(({ id }) => id))('finds %s settled on default settings', (patientId) => {
+  expect(sampleBloodGas(createSimulation(patientId)).isSettling).toBe(false);
+});
+
+it.each([0, 10])('marks a sample %d s after a change of FiO2 as settling', (delayS) => {
+  const simulation = createSimulation('healthy-passive');
+  simulation.applySettings({ fio2: 1 });
+  simulation.advanceSeconds(delayS);
+
+  expect(sampleBloodGas(simulation).isSettling).toBe(true);
+});
