@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_PADDING, space } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui/EmptyState';
+import { ListCell } from '@/shared/ui/ListCell';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
 import { Snackbar } from '@/shared/ui/Snackbar';
 import { usePresets, useStore, useUndoableDelete } from '@/storage';
@@ -35,6 +36,7 @@ export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProp
           <PresetRow preset={item} onLoad={onLoad} onRename={onRename} onDelete={deleteWithUndo} />
         )}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={
           <ListPlaceholder status={status} failureMessage="Could not load your presets." onRetry={retry}>
             <View style={styles.emptyState}>

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { InlineAction } from '@/shared/ui/InlineAction';
+import { ListCell } from '@/shared/ui/ListCell';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
 import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
@@ -111,6 +112,7 @@ export function ProgressScreen(): ReactElement {
           />
         )}
         ListHeaderComponent={header}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={placeholder}
         // Anchoring the visible rows would scroll a new first row, or the summary above it, out of view.
         maintainVisibleContentPosition={{ disabled: true }}
