@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSettingRange, type CompleteSettings, type NumericSettingKey } from '@/engine';
+import { getSettingRange, validateSettings, type CompleteSettings, type NumericSettingKey } from '@/engine';
 import { describeSettingsError, formatSettingWithUnit, SETTINGS, snapToStep } from '@/shared/format';
 import { colors, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
@@ -28,7 +28,8 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
   const previewSettings = { ...settings, [settingKey]: previewValue ?? value };
   const valueText = formatSettingWithUnit(settingKey, previewSettings[settingKey]);
   const meaning = describeSettingMeaning(settingKey, previewSettings, patient);
-  const hasWarning = hasInverseRatioWarning(settingKey, previewSettings);
+  const hasWarning =
+    hasInverseRatioWarning(settingKey, previewSettings) || validateSettings(previewSettings, patient) !== null;
   const errorMessage = previewValue === null && rejection?.retainedSettings === settings ? rejection.message : null;
   useAnnouncement(errorMessage);
 

@@ -15,6 +15,8 @@ it.each([
   ['inspTimeS', { inspTimeS: 1 }, 'I:E 1:4.0 · flow 30 L/min'],
   ['inspTimeS', { mode: 'PRVC', inspTimeS: 1 }, 'I:E 1:4.0 · 4.0 s to exhale'],
   ['inspTimeS', { rateBpm: 20, inspTimeS: 2 }, 'Inverse I:E 2.0:1 can trap gas'],
+  ['inspTimeS', { rateBpm: 30, inspTimeS: 2 }, 'No time to breathe out'],
+  ['pHighCmH2O', { mode: 'APRV', pHighCmH2O: 8, pLowCmH2O: 10 }, 'P high is not above P low'],
   ['tHighS', { mode: 'APRV', tHighS: 4.5, tLowS: 0.5 }, '12 releases a minute'],
 ])('describes %s with %j as "%s"', (key, changes, expected) => {
   expect(describeSettingMeaning(key, createScenario(PATIENT, changes).settings, PATIENT)).toBe(expected);

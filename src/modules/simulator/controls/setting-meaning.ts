@@ -1,4 +1,10 @@
-import { computeSetIeRatio, type CompleteSettings, type NumericSettingKey, type PatientProfile } from '@/engine';
+import {
+  computeSetIeRatio,
+  validateSettings,
+  type CompleteSettings,
+  type NumericSettingKey,
+  type PatientProfile,
+} from '@/engine';
 import { formatIeRatio, formatNumber, roundToPrecision } from '@/shared/format';
 
 /** The I:E ratio is a consequence of these two settings. Rounding keeps an exact 1:1 from counting as inverse. */
@@ -20,12 +26,16 @@ function describeTiming(key: 'rateBpm' | 'inspTimeS', settings: CompleteSettings
   return `${ratio} · ${formatNumber(periodS - inspTimeS, 1)} s to exhale`;
 }
 
-/** What the value of `key` means for this patient, in one short line. */
+/** What the value of `key` means for this patient, in one short line. A previewed value may be invalid. */
 export function describeSettingMeaning(
   key: NumericSettingKey,
   settings: CompleteSettings,
   patient: PatientProfile,
 ): string {
+  const errorCode = validateSettings(settings, patient)?.code;
+  if (errorCode === 'inspTimeExceedsPeriod') return 'No time to breathe out';
+  if (errorCode === 'pHighNotAbovePLow') return 'P high is not above P low';
+
   switch (key) {
     case 'tidalVolumeMl': {
       const volumePerKg = `${formatNumber(settings.tidalVolumeMl / patient.idealWeightKg, 1)} mL/kg ideal weight`;
