@@ -1,0 +1,206 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AppState, Dimensions, Text } from 'react-native';
+
+import { layOutCharts } from '@test/lay-out-charts';
+import { renderWithSession } from '@test/render-session';
+
+import { ADVANCE_INTERVAL_MS } from '../session/controller';
+import { SimulatorWorkspace } from './SimulatorWorkspace';
+
+const mockOnTracesRender = jest.fn();
+const mockWakeLock = { isHeld: false };
+
+jest.mock('../traces/VentilatorTraces', () => {
+  const React = jest.requireActual('react');
+  const { VentilatorTraces } = jest.requireActual('../traces/VentilatorTraces');
+  return {
+    VentilatorTraces: (props) => (
+      <React.Profiler id={props.layout} onRender={mockOnTracesRender}>
+        <VentilatorTraces {...props} />
+      </React.Profiler>
+    ),
+  };
+});
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockWakeLock.isHeld = true;
+      return () => (mockWakeLock.isHeld = false);
+    }, []),
+}));
+
+function setWindowSize(width, height) {
+  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+}
+
+function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+}
+
+function measureTicksInOneSecond(session) {
+  const startTick = session.getState().snapshot.tick;
+  act(() => jest.advanceTimersByTime(1000));
+  return session.getState().snapshot.tick - startTick;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function getTracesLayout() {
+  return mockOnTracesRender.mock.lastCall[0];
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockClear();
+  setWindowSize(390, 844);
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('simulated time', () => {
+  it('stops in the background and resumes without a jump', async () => {
+    const { session } = await renderWithSession(<SimulatorWorkspace />);
+
+    setAppState('background');
+    expect(measureTicksInOneSecond(session)).toBe(0);
+
+    setAppState('active');
+    expect(measureTicksInOneSecond(session)).toBe(100);
+  });
+
+  it('stops on blur and resumes without a jump', async () => {
+    const { session, navigationRef } = await renderWithSession(<SimulatorWorkspace />);
+
+    act(() => navigationRef.navigate('Settings'));
+    expect(measureTicksInOneSecond(session)).toBe(0);
+
+    act(() => navigationRef.goBack());
+    expect(measureTicksInOneSecond(session)).toBe(100);
+  });
+
+  it('stops while frozen and resumes without a jump', async () => {
+    const { session } = await renderWithSession(<SimulatorWorkspace />);
+
+    pressButton('Freeze');
+    expect(measureTicksInOneSecond(session)).toBe(0);
+
+    pressButton('Unfreeze');
+    expect(measureTicksInOneSecond(session)).toBe(100);
+  });
+
+  it('stops while isPaused', async () => {
+    const { session } = await renderWithSession(<SimulatorWorkspace isPaused />);
+
+    expect(measureTicksInOneSecond(session)).toBe(0);
+  });
+});
+
+describe('render count', () => {
+  it('is zero over 100 advances at steady state', async () => {
+    const onRender = jest.fn();
+    const { session } = await renderWithSession(
+      <Profiler id="workspace" onRender={onRender}>
+        <SimulatorWorkspace />
+      </Profiler>,
+    );
+    layOutCharts();
+    expect(measureTicksInOneSecond(session)).toBe(100);
+    onRender.mockClear();
+
+    for (let count = 0; count < 100; count += 1) act(() => jest.advanceTimersByTime(ADVANCE_INTERVAL_MS));
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('is zero for the traces during a slider drag', async () => {
+    await renderWithSession(<SimulatorWorkspace />);
+    layOutCharts();
+    mockOnTracesRender.mockClear();
+
+    for (let position = 20; position <= 36; position += 1) {
+      const slider = screen.getByTestId('setting-slider', { includeHiddenElements: true });
+      act(() => slider.props.onRNCSliderValueChange({ nativeEvent: { value: position } }));
+      act(() => jest.advanceTimersByTime(ADVANCE_INTERVAL_MS));
+    }
+
+    expect(screen.getByText('Tidal volume 400 mL')).toBeOnTheScreen();
+    expect(mockOnTracesRender).not.toHaveBeenCalled();
+  });
+});
+
+describe('wake lock', () => {
+  it('is held only while the screen is focused', async () => {
+    const { navigationRef } = await renderWithSession(<SimulatorWorkspace />, { prefs: { keepAwake: true } });
+    expect(mockWakeLock.isHeld).toBe(true);
+
+    act(() => navigationRef.navigate('Settings'));
+    expect(mockWakeLock.isHeld).toBe(false);
+  });
+
+  it('is not held when the preference is off', async () => {
+    await renderWithSession(<SimulatorWorkspace />, { prefs: { keepAwake: false } });
+
+    expect(mockWakeLock.isHeld).toBe(false);
+  });
+});
+
+it('hides the settings while frozen and keeps the selected one', async () => {
+  await renderWithSession(<SimulatorWorkspace />);
+  fireEvent.press(screen.getByRole('tab', { name: /^Rate/ }));
+
+  pressButton('Freeze');
+  expect(screen.queryByRole('tab', { name: /^Rate/ })).toBeNull();
+
+  pressButton('Unfreeze');
+  expect(screen.getByRole('tab', { name: /^Rate/ })).toBeSelected();
+});
+
+it('keeps running, with the same setting selected, after a rotation', async () => {
+  const { session } = await renderWithSession(<SimulatorWorkspace />);
+  fireEvent.press(screen.getByRole('tab', { name: /^Rate/ }));
+
+  setWindowSize(844, 390);
+
+  expect(screen.getByRole('tab', { name: /^Rate/ })).toBeSelected();
+  expect(measureTicksInOneSecond(session)).toBe(100);
+});
+
+it('shows waveforms with loops, and a row for each setting, on a tablet', async () => {
+  setWindowSize(820, 1180);
+  await renderWithSession(<SimulatorWorkspace />);
+
+  expect(getTracesLayout()).toBe('both');
+  expect(screen.getAllByRole('adjustable')).toHaveLength(6);
+});
+
+it('stores the dismissal of the first-visit tip', async () => {
+  const { store } = await renderWithSession(<SimulatorWorkspace />);
+
+  await act(async () => pressButton('Dismiss tip'));
+
+  expect(screen.queryByText(/^Try it/)).toBeNull();
+  expect(await store.getPrefs()).toMatchObject({ isSimulatorTipDismissed: true });
+});
+
+describe('tutorial variant', () => {
+  beforeEach(() => renderWithSession(<SimulatorWorkspace variant="tutorial" stepCard={<Text>Step 1</Text>} />));
+
+  it('shows the step card, without panel tabs or the tip', () => {
+    expect(screen.getByText('Step 1')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Loops' })).toBeNull();
+    expect(screen.queryByText(/^Try it/)).toBeNull();
+  });
+
+  it('shows the loops from the toolbar, in the bedside view too', () => {
+    pressButton('Swap view');
+    pressButton('Loops');
+
+    expect(getTracesLayout()).toBe('loops');
+  });
+});
