@@ -3,8 +3,8 @@ import type { Co2Unit } from '@/storage';
 
 import { formatMetric, formatMetricWithUnit, roundMetric } from './metrics';
 
-/** Inclusive bounds in the engine's unit. */
-export type TeachingRange = { min: number; max?: number } | { min?: undefined; max: number };
+/** One or two inclusive bounds in the engine's unit. */
+export type TeachingRange = { min?: number; max?: number };
 
 export type RangeStatus = 'low' | 'inRange' | 'high';
 
@@ -75,9 +75,10 @@ export function getRangeStatus(metric: MetricKey, value: number, range: Teaching
 
 /** "88–92%", "30 cmH₂O or less", "1:3.0 or longer". */
 export function formatTeachingRange(metric: MetricKey, { min, max }: TeachingRange, co2Unit: Co2Unit): string {
-  if (min === undefined) {
-    return `${formatMetricWithUnit(metric, max, co2Unit)} or ${metric === 'ieRatio' ? 'longer' : 'less'}`;
-  }
-  if (max === undefined) return `${formatMetricWithUnit(metric, min, co2Unit)} or more`;
-  return `${formatMetric(metric, min, co2Unit)}–${formatMetricWithUnit(metric, max, co2Unit)}`;
+  if (max === undefined) return `${formatMetricWithUnit(metric, min ?? null, co2Unit)} or more`;
+  const maxText = formatMetricWithUnit(metric, max, co2Unit);
+  // A lower Ti/Te is displayed as a longer expiration, so its upper bound is read first.
+  if (min === undefined) return `${maxText} or ${metric === 'ieRatio' ? 'longer' : 'less'}`;
+  const minText = formatMetric(metric, min, co2Unit);
+  return metric === 'ieRatio' ? `${maxText} to ${minText}` : `${minText}–${maxText}`;
 }

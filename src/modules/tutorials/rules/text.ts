@@ -1,5 +1,5 @@
 import type { Target } from '@/content/tutorials';
-import { formatMetric, formatMetricWithUnit, METRICS } from '@/shared/format';
+import { formatMetricWithUnit, formatTeachingRange, METRICS } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
 import { getMissedValues, type Blocker, type TargetAssessment, type TargetStatus } from './assessment';
@@ -25,13 +25,8 @@ export function formatTutorialText(text: string, co2Unit: Co2Unit): string {
 }
 
 /** "360–430 mL", "30 cmH₂O or less", "94% or more". */
-export function formatTargetRange({ metric, min, max }: Target, co2Unit: Co2Unit): string {
-  if (max === undefined) return `${formatMetricWithUnit(metric, min ?? null, co2Unit)} or more`;
-  const maxText = formatMetricWithUnit(metric, max, co2Unit);
-  // A lower Ti/Te is displayed as a longer expiration, so its upper bound is read first.
-  if (min === undefined) return `${maxText} or ${metric === 'ieRatio' ? 'longer' : 'less'}`;
-  const minText = formatMetric(metric, min, co2Unit);
-  return metric === 'ieRatio' ? `${maxText} to ${minText}` : `${minText}–${maxText}`;
+export function formatTargetRange(target: Target, co2Unit: Co2Unit): string {
+  return formatTeachingRange(target.metric, target, co2Unit);
 }
 
 /** "VTe 480 mL is too high. Aim for 360–430 mL." */
