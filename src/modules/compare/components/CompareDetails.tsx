@@ -64,6 +64,7 @@ export function CompareDetails({ outcomes, editorProps, hasTwoColumns, children 
       </View>
       <View style={columnStyle}>
         {outcomes && <OutcomeTable outcomes={outcomes} />}
+        {children}
         {!hasTwoColumns && supplements}
       </View>
     </ScrollView>

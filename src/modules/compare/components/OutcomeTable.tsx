@@ -54,7 +54,7 @@ export function OutcomeTable({ outcomes }: OutcomesProps): ReactElement {
         return (
           <TableRow
             key={metric}
-            label={label}
+            label={metric === 'vtePerKg' ? METRICS.vte.label : label}
             unit={getMetricUnit(metric, co2Unit)}
             accessibilityLabel={describeRow(label, (side) => displays[side].accessibilityLabel)}
             renderCell={(side) => <SideText side={side} text={displays[side].text} />}

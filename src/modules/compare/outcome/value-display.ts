@@ -3,8 +3,6 @@ import type { Co2Unit } from '@/storage';
 
 import { getOutcomeStatus, isEstimated, type ComparedMetric, type Outcome } from './outcome';
 
-export const ESTIMATE_MARK = '~';
-
 export const STATUS_MARKS: Record<RangeStatus, string> = { high: '↑', low: '↓', inRange: '' };
 
 const STATUS_DESCRIPTIONS: Record<RangeStatus, string> = {
@@ -25,7 +23,7 @@ export function getValueDisplay(outcome: Outcome, metric: ComparedMetric, co2Uni
     STATUS_DESCRIPTIONS[status],
   ];
   return {
-    text: `${STATUS_MARKS[status]} ${isEstimate ? ESTIMATE_MARK : ''}${formatMetric(metric, value, co2Unit)}`.trim(),
+    text: `${STATUS_MARKS[status]} ${isEstimate ? 'est. ' : ''}${formatMetric(metric, value, co2Unit)}`.trim(),
     isOutOfRange: status !== 'inRange',
     accessibilityLabel: spokenParts.filter(Boolean).join(', '),
   };

@@ -13,7 +13,6 @@ import { ComparePanel, type CompareTab } from '../components/ComparePanel';
 import { OpenButtons } from '../components/OpenButtons';
 import { ReadyComparisonsSheet } from '../components/ReadyComparisonsSheet';
 import { SideCard } from '../components/SideCard';
-import { SideEditor } from '../components/SideEditor';
 import { useOutcome } from '../outcome/use-outcome';
 import { createInitialPair, SIDES, type Pair, type Side } from '../sides';
 

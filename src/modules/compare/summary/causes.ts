@@ -31,6 +31,8 @@ const HYPOXIC_PACO2_PER_FIO2_MMHG = 190;
 const HYPERCAPNIA_MMHG = 60;
 /** Close to the model's cap, beyond which PaCO2 understates the lack of ventilation. */
 const EXTREME_PACO2_MMHG = 115;
+/** Lower than any shunt gives: the alveoli themselves lack oxygen, so shunt and PEEP no longer matter. */
+const UNVENTILATED_SPO2_PERCENT = 50;
 
 /** Between the infant and an adult, volume and compliance are compared per kg of ideal weight. */
 function getSizeRatio(subject: Outcome, other: Outcome): number {
@@ -133,7 +135,9 @@ export function listHypocapniaCauses(subject: Outcome, other: Outcome): Causes {
 
 export function listDesaturationCauses(subject: Outcome, other: Outcome): Causes {
   const { patient, settings } = subject.scenario;
-  const { paco2 } = subject.values;
+  const { paco2, spo2 } = subject.values;
+  if (paco2 >= EXTREME_PACO2_MMHG && spo2 < UNVENTILATED_SPO2_PERCENT) return ['hypoventilation'];
+
   const hypoxicPaco2MmHg = clamp(HYPOXIC_PACO2_PER_FIO2_MMHG * settings.fio2, HYPERCAPNIA_MMHG, EXTREME_PACO2_MMHG);
   return [
     paco2 >= hypoxicPaco2MmHg &&

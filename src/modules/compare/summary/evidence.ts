@@ -4,7 +4,7 @@ import { computeMean } from '../outcome/averages';
 import { isEstimated, type Outcome } from '../outcome/outcome';
 
 /** The least ratio, and the least difference in pressure, that a sentence may name as a cause. */
-const CLEAR_RATIO = 1.15;
+const CLEAR_RATIO = 1.1;
 const CLEAR_PRESSURE_CMH2O = 2;
 
 export function isClearlyGreater(value: number, otherValue: number): boolean {

@@ -1,5 +1,5 @@
 import { computeMean } from '../outcome/averages';
-import type { Outcome } from '../outcome/outcome';
+import { isEstimated, type Outcome } from '../outcome/outcome';
 import {
   appendCauses,
   listDrivingPressureCauses,
@@ -13,6 +13,8 @@ import { areBothPassive, isAprv, isClearlyGreater, isSameAgeGroup, isSamePatient
 const SAME_FLOW_TOLERANCE = 0.05;
 /** Up to this fraction of another difference, a difference counts as minor beside it. */
 const MINOR_FRACTION = 0.34;
+/** A pressure that effort distorts teaches less than one that can be explained. */
+const UNEXPLAINED_WEIGHT = 0.5;
 
 /** For a passive patient, in whom SIMV gives only mandatory breaths and PSV only backup breaths. */
 function hasConstantFlow({ scenario }: Outcome): boolean {
@@ -69,6 +71,16 @@ export function describePeakPressure({ pip, pplat }: Contrasts): Statement | nul
   };
 }
 
+/** With effort, the gap between PIP and Pplat says nothing about mechanics, so this names no cause. */
+export function describeActivePeakPressure({ pip }: Contrasts): Statement | null {
+  const { higher, lower, descendingText, importance } = pip;
+  if (!pip.isNotable || areBothPassive(higher, lower)) return null;
+  return {
+    text: `The peak pressure is higher in ${higher.side} (PIP ${descendingText}).`,
+    importance: UNEXPLAINED_WEIGHT * importance,
+  };
+}
+
 /** Applies where similar peaks hide different plateaus. */
 export function describeMaskedPlateau({ pip, pplat }: Contrasts): Statement | null {
   const { higher, lower, descendingText, importance } = pplat;
@@ -95,9 +107,11 @@ export function describeDistension(contrasts: Contrasts): Statement | null {
   const { higher, lower, descendingText, importance, isNotable } = isDrivingPressureMain ? drivingPressure : pplat;
   if (!isNotable) return null;
   if (!isMeasured) {
+    const [estimated, alsoEstimated] = [higher, lower].filter((outcome) => isEstimated(outcome, 'pplat'));
+    const caveat = alsoEstimated ? 'both figures estimates' : `${estimated!.side}’s figure an estimate`;
     return {
-      text: `The plateau looks higher in ${higher.side} (Pplat ${descendingText}), but breathing effort makes that an estimate.`,
-      importance: importance / 2,
+      text: `The plateau looks higher in ${higher.side} (Pplat ${descendingText}), though breathing effort makes ${caveat}.`,
+      importance: UNEXPLAINED_WEIGHT * importance,
     };
   }
 
@@ -115,7 +129,7 @@ export function describeTidalVolume({ vte, vtePerKg }: Contrasts): Statement | n
   const { higher, lower, ascendingText, descendingText, importance } = vtePerKg;
   if (!vtePerKg.isNotable) return null;
 
-  const breaths = isSamePatient(higher, lower) ? 'breaths' : 'breaths for its size';
+  const breaths = isSamePatient(higher, lower) ? 'breaths' : 'breaths for the patient’s size';
   if (lower.isPressureLimited && !higher.isPressureLimited) {
     return {
       text: `${lower.side} gets smaller ${breaths} (${ascendingText}), with PRVC held at its pressure ceiling.`,

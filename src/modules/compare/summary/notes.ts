@@ -11,7 +11,7 @@ import {
   isEstimated,
   type Outcome,
 } from '../outcome/outcome';
-import { ESTIMATE_MARK, STATUS_MARKS } from '../outcome/value-display';
+import { STATUS_MARKS } from '../outcome/value-display';
 import { SIDES, type Pair, type Side } from '../sides';
 import { isAprv } from './evidence';
 
@@ -54,7 +54,8 @@ export function listFootnotes(outcomes: Pair<Outcome>, co2Unit: Co2Unit): string
     SIDES.some((side) => isAprv(outcomes[side])) &&
       'In APRV, VTe is the release volume, and auto-PEEP is intended and raises no alarm.',
     hasRangeMark && `${STATUS_MARKS.high} ${STATUS_MARKS.low} Outside the teaching range for that patient.`,
-    hasEstimate && `${ESTIMATE_MARK} An estimate: the patient pulls during the breath, so Pplat can exceed PIP.`,
+    hasEstimate &&
+      'Where the patient pulls during the breath, Pplat and driving pressure are estimates, and Pplat can exceed PIP.',
     'Gases are shown once they have settled, which takes many minutes in a real patient.',
   ].filter((footnote) => footnote !== false);
 }

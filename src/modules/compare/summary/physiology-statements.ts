@@ -10,10 +10,12 @@ import {
   listWastedVentilationCauses,
 } from './causes';
 import type { Contrasts, Statement } from './contrast';
-import { computeMeanBpDrop, isClearlyGreater, isSameAgeGroup, isSamePatient } from './evidence';
+import { computeMeanBpDrop, isSameAgeGroup, isSamePatient } from './evidence';
 
 /** A difference in MAP that the patients brought with them says little about their ventilation. */
 const BASELINE_MEAN_BP_WEIGHT = 0.25;
+/** Ten percentage points, less a margin for floating-point residue. */
+const NOTABLE_FIO2_FRACTION = 0.095;
 const ADEQUATE_SPO2_PERCENT = 92;
 const NORMAL_PH = 7.4;
 const ALKALOSIS_PH = 7.46;
@@ -36,7 +38,8 @@ export function describeCarbonDioxide({ paco2, minuteVol }: Contrasts): Statemen
 
   const hasMoreVentilation =
     isSameAgeGroup(higher, lower) && minuteVol.isNotable && minuteVol.higher.side === higher.side;
-  const statement = `PaCO₂ is higher in ${higher.side} (${descendingText})${hasMoreVentilation ? ' despite a larger minute volume' : ''}`;
+  const concession = hasMoreVentilation ? 'Despite a larger minute volume, ' : '';
+  const statement = `${concession}PaCO₂ is higher in ${higher.side} (${descendingText})`;
   return { text: appendCauses(statement, listHypercapniaCauses(higher, lower)), importance };
 }
 
@@ -71,7 +74,7 @@ export function describeOxygenation({ spo2 }: Contrasts): Statement | null {
     higher.scenario.settings.fio2 < lower.scenario.settings.fio2 ? [higher, lower] : [lower, higher];
   const lowFio2 = lowOxygen.scenario.settings.fio2;
   const highFio2 = highOxygen.scenario.settings.fio2;
-  if (!isClearlyGreater(highFio2, lowFio2) || lower.values.spo2 < ADEQUATE_SPO2_PERCENT) return null;
+  if (highFio2 - lowFio2 < NOTABLE_FIO2_FRACTION || lower.values.spo2 < ADEQUATE_SPO2_PERCENT) return null;
   const fio2Text = `${formatSetting('fio2', lowFio2)} against ${formatSettingWithUnit('fio2', highFio2)}`;
   return { text: `${lowOxygen.side} reaches much the same SpO₂ on less oxygen (FiO₂ ${fio2Text}).`, importance: 1 };
 }

@@ -5,6 +5,7 @@ import { COMPARED_METRICS, isEstimated, type Outcome } from '../outcome/outcome'
 import type { Pair } from '../sides';
 import { createContrast, type Contrasts, type StatementRule } from './contrast';
 import {
+  describeActivePeakPressure,
   describeAutoPeep,
   describeDistension,
   describeMaskedPlateau,
@@ -25,11 +26,12 @@ const MAX_SENTENCE_COUNT = 2;
 /** Causes come before their effects, and the chosen sentences keep this order. */
 const RULES: readonly StatementRule[] = [
   describeBackup,
-  describeAutoPeep,
   describeTidalVolume,
   describeMissedEfforts,
   describePeakPressure,
+  describeActivePeakPressure,
   describeMaskedPlateau,
+  describeAutoPeep,
   describeDistension,
   describeWastedVentilation,
   describeCarbonDioxide,
@@ -43,7 +45,7 @@ function describeLargestDifference(contrasts: Contrasts): string {
     contrasts[each].magnitude > contrasts[best].magnitude ? each : best,
   );
   const { higher, lower, difference, descendingText, isNotable } = contrasts[metric];
-  if (difference === 0) return 'A and B give the same numbers. Tap either one to change its patient or settings.';
+  if (difference === 0) return 'A and B give the same numbers.';
 
   const qualifier = isEstimated(higher, metric) || isEstimated(lower, metric) ? 'estimated ' : '';
   const name = METRICS[metric].name.replace(/^./, (initial) => initial.toLowerCase());
@@ -57,7 +59,11 @@ export function summarizeComparison(outcomes: Pair<Outcome>, co2Unit: Co2Unit): 
     COMPARED_METRICS.map((metric) => [metric, createContrast(metric, outcomes, co2Unit)]),
   ) as Contrasts;
   const statements = RULES.flatMap((rule) => rule(contrasts) ?? []).filter(({ importance }) => importance >= 1);
-  if (statements.length === 0) return [describeLargestDifference(contrasts)];
+  if (statements.length === 0) {
+    // Two sides that are alike are not therefore safe.
+    const doBothAlarm = outcomes.A.alarms.length > 0 && outcomes.B.alarms.length > 0;
+    return [describeLargestDifference(contrasts), ...(doBothAlarm ? ['Both raise alarms.'] : [])];
+  }
 
   const chosen = [...statements]
     .sort((first, second) => second.importance - first.importance)
