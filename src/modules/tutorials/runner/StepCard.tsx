@@ -84,7 +84,7 @@ export function StepCard({ session, onRequestHint }: StepCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: 6 },
-  textRow: { flexDirection: 'row', minHeight: MIN_TOUCH_TARGET, paddingLeft: 6, paddingTop: 2 },
+  textRow: { flexDirection: 'row', gap: space.xs, minHeight: MIN_TOUCH_TARGET, paddingLeft: 6, paddingTop: 2 },
   text: { flex: 1, alignSelf: 'center' },
   collapseMark: { alignItems: 'center', paddingHorizontal: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },

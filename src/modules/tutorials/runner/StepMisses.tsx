@@ -7,6 +7,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { Typography } from '@/shared/ui/Typography';
 
 import { describeMisses, formatTutorialText, REQUIRED_BREATH_COUNT, type TutorialRun } from '../rules';
+import { insertSentenceBreak } from './step-status';
 
 export function StepMisses({ run }: { run: TutorialRun }): ReactElement {
   const { co2Unit } = run.observation;
@@ -25,7 +26,7 @@ export function StepMisses({ run }: { run: TutorialRun }): ReactElement {
           <View key={miss} style={styles.row}>
             <Icon name="close-circle" size={20} color={toneColors.error.text} />
             <Typography variant="detail" color={toneColors.error.text} style={styles.text}>
-              {miss.replace('. ', '.\n')}
+              {insertSentenceBreak(miss)}
             </Typography>
           </View>
         ))}

@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { appendUnit, listSettingChanges } from '@/shared/format';
 import { colors, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { Typography } from '@/shared/ui/Typography';
 
 import { formatTutorialText, type TutorialRun } from '../rules';
-import { listSolutionChanges } from './solution-changes';
 
 export function StepSolution({ run }: { run: TutorialRun }): ReactElement {
   const { step, observation } = run;
-  const changes = listSolutionChanges(observation.state.scenario.settings, step.solutionSettings);
+  const changes = listSettingChanges(observation.state.scenario.settings, step.solutionSettings);
 
   return (
     <>
       <Card variant="tinted" style={styles.card}>
         <Typography variant="detailMedium">{formatTutorialText(step.hint, observation.co2Unit)}</Typography>
-        {changes.map(({ name, previousText, solutionText }) => (
+        {changes.map(({ name, unit, previousText, currentText }) => (
           <View key={name} accessible style={styles.change}>
             <Typography variant="detailStrong" color={colors.accent}>
-              {name} {solutionText}
+              {name} {appendUnit(currentText, unit)}
             </Typography>
             {previousText !== null && (
               <Typography variant="detail" color={colors.textSecondary}>
-                was {previousText}
+                was {appendUnit(previousText, unit)}
               </Typography>
             )}
           </View>

@@ -6,7 +6,7 @@ import { FittedText } from '@/shared/ui/FittedText';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
 
 import { REQUIRED_BREATH_COUNT, type TutorialRun } from '../rules';
-import { describeHiddenMiss, describeStreak } from './step-status';
+import { describeHiddenMiss, describeStreak, insertSentenceBreak } from './step-status';
 import { useScaledHeight } from './use-scaled-height';
 
 /** The streak, or the reason that it cannot start. Both occupy the same height. */
@@ -22,7 +22,7 @@ export function StepStatus({ run }: { run: TutorialRun }): ReactElement {
     return (
       <View style={[styles.status, styles.warning, { height }]}>
         <FittedText variant="tabLabel" color={toneColors.warning.text} numberOfLines={3}>
-          {hiddenMiss}
+          {insertSentenceBreak(hiddenMiss)}
         </FittedText>
       </View>
     );

@@ -14,8 +14,10 @@ describe('describeHiddenMiss', () => {
     expect(describeHiddenMiss(player.run)).toMatch(/^pH .* too high/);
   });
 
-  it('reports an untreated complication without naming it', () => {
-    const player = createPlayer('drill-theatre').solveUntilStep(1).advanceSeconds(1);
+  it('reports, without naming it, a complication that the settings have masked', () => {
+    const player = createPlayer('drill-turn').solveUntilStep(1);
+
+    player.applySettings({ tidalVolumeMl: 750, rateBpm: 20, fio2: 1 }).advanceSeconds(60);
 
     expect(describeHiddenMiss(player.run)).toBe('The cause has not been treated.');
   });

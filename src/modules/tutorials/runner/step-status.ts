@@ -28,3 +28,8 @@ export function describeStreak(run: TutorialRun): string {
   if (settlingTarget === undefined) return 'Waiting for a full breath';
   return `${METRICS[settlingTarget.target.metric].label} ${TARGET_STATUS_LABELS[settlingTarget.status]}`;
 }
+
+/** Starts the second sentence of `miss` on its own line, where its range cannot wrap at the dash. */
+export function insertSentenceBreak(miss: string): string {
+  return miss.replace('. ', '.\n');
+}

@@ -80,6 +80,17 @@ it('waits visibly after an early Check, then passes', async () => {
   expect(await screen.findByText('10 of 10 points.')).toBeOnTheScreen();
 });
 
+it('keeps the clock running when the first save fails', async () => {
+  const store = await openBriefing();
+  store.failNext('storageFull');
+
+  await pressText('Begin step 1');
+  expect(screen.getByText('Could not save — storage full')).toBeOnTheScreen();
+
+  advanceSeconds(5);
+  expect(screen.getByLabelText('2:55 left')).toBeOnTheScreen();
+});
+
 describe('hint', () => {
   it('costs nothing if declined', async () => {
     await beginAttempt();
