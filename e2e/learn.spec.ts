@@ -51,13 +51,20 @@ test('the Learn tab keeps the steps of the topic that is in the simulator', asyn
   await expect(page.getByText('Raise PS to 12')).toBeInViewport();
 });
 
-test('the disconnection topic raises its alarm', async ({ page }) => {
+test('the disconnection topic raises its alarm, and its last step clears it', async ({ page }) => {
   await openInSimulator(page, 'Disconnection alarm');
   await expect(getAlarmBanner(page)).toBeVisible();
 
   await advanceTime(page, 6);
 
   await expect(getAlarmBanner(page)).toHaveAccessibleName(/Disconnection/);
+
+  await page.getByRole('button', { name: /^Tools/ }).click();
+  await page.getByRole('button', { name: /^Examine & treat/ }).click();
+  await page.getByRole('button', { name: /^Reconnect the circuit/ }).click();
+  await advanceTime(page, 6);
+
+  await expect(getAlarmBanner(page)).not.toHaveAccessibleName(/Disconnection/);
 });
 
 test('an alarm links to its topic, and Back returns to the same patient', async ({ page }) => {
