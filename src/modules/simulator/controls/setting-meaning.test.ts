@@ -22,8 +22,11 @@ it.each([
   expect(describeSettingMeaning(key, createScenario(PATIENT, changes).settings, PATIENT)).toBe(expected);
 });
 
-it('does not warn at exactly 1:1', () => {
-  const { settings } = createScenario(PATIENT, { rateBpm: 25, inspTimeS: 1.2 });
+it.each([
+  { rateBpm: 25, inspTimeS: 1.2 },
+  { rateBpm: 38, inspTimeS: 0.8 },
+])('does not warn at %j, which is displayed as 1:1.0', (changes) => {
+  const { settings } = createScenario(PATIENT, changes);
 
   expect(hasInverseRatioWarning('inspTimeS', settings)).toBe(false);
 });

@@ -5,11 +5,11 @@ import {
   type NumericSettingKey,
   type PatientProfile,
 } from '@/engine';
-import { formatIeRatio, formatNumber, roundToPrecision } from '@/shared/format';
+import { formatIeRatio, formatNumber, roundIeRatio } from '@/shared/format';
 
-/** The I:E ratio is a consequence of these two settings. Rounding keeps an exact 1:1 from counting as inverse. */
+/** The I:E ratio is a consequence of these two settings. It counts as inverse only if it is displayed so. */
 export function hasInverseRatioWarning(key: NumericSettingKey, settings: CompleteSettings): boolean {
-  return (key === 'rateBpm' || key === 'inspTimeS') && roundToPrecision(computeSetIeRatio(settings), 6) > 1;
+  return (key === 'rateBpm' || key === 'inspTimeS') && roundIeRatio(computeSetIeRatio(settings)) > 1;
 }
 
 function describeTiming(key: 'rateBpm' | 'inspTimeS', settings: CompleteSettings): string {
