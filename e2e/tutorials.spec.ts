@@ -114,3 +114,28 @@ test('four targets, the panel and the stepper fit a small phone and stay in posi
   const panelBox = await page.getByTestId('instrument-panel').filter({ visible: true }).boundingBox();
   expect(panelBox!.height).toBeGreaterThan(250);
 });
+
+test('a drill on a small phone makes room for Tools, and a wrong treatment counts as a hint', async ({ page }) => {
+  test.slow();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page);
+  await beginTutorial(page, 'A long night with an infant');
+
+  await pressButton(page, 'Tools');
+  await expect(page.getByRole('button', { name: /^Step 1\./ })).toBeHidden();
+  await pressButton(page, 'Examine & treat');
+  await pressButton(page, 'Suction the tube');
+  await passStep(page);
+
+  await expect(page.getByRole('button', { name: /^Step 2\./ })).toBeVisible();
+  await pressButton(page, 'Examine & treat');
+  await pressButton(page, 'Give a bronchodilator');
+  await pressButton(page, 'Withdraw the tube');
+  await passStep(page, 5);
+
+  await pressButton(page, 'Examine & treat');
+  await pressButton(page, 'Inflate the cuff');
+  await passStep(page);
+
+  await expect(page.getByText('You scored 83 out of 100')).toBeVisible();
+});
