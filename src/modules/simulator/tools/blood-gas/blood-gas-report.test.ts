@@ -33,8 +33,8 @@ it('attributes the alkalosis of overventilated COPD to retained bicarbonate', ()
 });
 
 it.each([
-  [55, 21, 'Hypoxaemia.'],
-  [70, 60, 'Mild hypoxaemia.'],
+  [55, 21, 'Hypoxaemia on 21% oxygen.'],
+  [70, 60, 'Low PaO₂ on 60% oxygen.'],
   [100, 60, 'PaO₂ is adequate, but low for the FiO₂.'],
   [120, 30, 'No hypoxaemia.'],
 ])('describes PaO2 %d on FiO2 %d', (pao2, fio2, expected) => {

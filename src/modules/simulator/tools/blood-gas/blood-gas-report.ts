@@ -53,8 +53,9 @@ export function buildBloodGasRows(gas: BloodGas, co2Unit: Co2Unit): BloodGasRow[
 
 function describeOxygenation(gas: BloodGas, co2Unit: Co2Unit): string {
   const isBelow = (value: number, min: number): boolean => getRangeStatus('pao2', value, { min }, co2Unit) === 'low';
-  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return 'Hypoxaemia.';
-  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return 'Mild hypoxaemia.';
+  const oxygenText = `${gas.fio2}% oxygen`;
+  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return `Hypoxaemia on ${oxygenText}.`;
+  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return `Low PaO₂ on ${oxygenText}.`;
   const isTransferImpaired = isBelow(computePfRatio(gas, co2Unit), MIN_PF_RATIO_MMHG);
   return isTransferImpaired ? 'PaO₂ is adequate, but low for the FiO₂.' : 'No hypoxaemia.';
 }
