@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { READOUT_EXPLANATIONS, type ExplainedMetricKey } from '@/content/readouts';
-import { getTopic } from '@/content/topics';
 import { appendUnit, METRICS } from '@/shared/format';
 import { colors, space } from '@/shared/theme';
-import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Typography } from '@/shared/ui/Typography';
 
 import { useSession, useSessionState } from '../session/SessionProvider';
-import { useOpenTopic } from './use-open-topic';
+import { TopicLink } from './TopicLink';
 import { useReadout } from './use-readout';
 
 function LabelledValue({ label, value }: { label: string; value: string }): ReactElement {
@@ -29,7 +27,6 @@ function LabelledValue({ label, value }: { label: string; value: string }): Reac
 function ReadoutExplanation({ metric }: { metric: ExplainedMetricKey }): ReactElement {
   const { text, unit, isEstimated, patientRateBpm } = useReadout(metric);
   const ageGroup = useSessionState((state) => state.snapshot.scenario.patient.ageGroup);
-  const openTopic = useOpenTopic();
   const { description, usualRange, modelNote, topicId } = READOUT_EXPLANATIONS[metric];
 
   return (
@@ -43,14 +40,7 @@ function ReadoutExplanation({ metric }: { metric: ExplainedMetricKey }): ReactEl
         <LabelledValue label="Usual range" value={usualRange[ageGroup] ?? usualRange.adult} />
       </RowGroup>
       {modelNote !== undefined && <Notice tone="accent" icon="information-outline" message={modelNote} />}
-      <Button
-        role="link"
-        variant="secondary"
-        size="compact"
-        icon="book-open-variant"
-        label={`Read: ${getTopic(topicId).title}`}
-        onPress={() => openTopic(topicId)}
-      />
+      <TopicLink topicId={topicId} />
     </>
   );
 }
