@@ -48,7 +48,9 @@ export function SurveyBar({ row, metric, scale, onPress }: SurveyBarProps): Reac
   const currentOutcome = isPending ? null : outcome;
   const display = currentOutcome && getValueDisplay(currentOutcome, metric, co2Unit);
   const tags = currentOutcome ? listOutcomeNotes(currentOutcome, 'A').map(({ tag }) => tag) : [];
-  const valueColor = display?.isOutOfRange ? alarmColors.medium.fill : traceColors.flow;
+  // Green would call a value good that has no range to be judged against.
+  const unflaggedColor = range === null ? panelColors.text : traceColors.flow;
+  const valueColor = display?.isOutOfRange ? alarmColors.medium.fill : unflaggedColor;
   const color = display ? valueColor : panelColors.label;
 
   // Drawn from the displayed numbers, so that a value that reads as in range does not overshoot its range.
