@@ -156,7 +156,8 @@ export function listDesaturationCauses(subject: Outcome, other: Outcome): Causes
 
 export function listHypotensionCauses(subject: Outcome, other: Outcome): Causes {
   return [
-    other.scenario.patient.baseMap - subject.scenario.patient.baseMap >= CLEAR_MEAN_BP_MMHG && 'a lower baseline',
+    other.scenario.patient.baseMap - subject.scenario.patient.baseMap >= CLEAR_MEAN_BP_MMHG &&
+      'that patient’s lower underlying blood pressure',
     computeMeanBpDrop(subject) - computeMeanBpDrop(other) >= CLEAR_MEAN_BP_MMHG &&
       'pressure in the chest that slows venous return',
   ];
