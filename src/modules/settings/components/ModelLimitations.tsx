@@ -16,6 +16,16 @@ export function ModelLimitations(): ReactElement {
         title="The lungs are one compartment"
         description="Real diseased lungs are uneven: one region can overdistend while another stays collapsed."
       />
+      <IconRow
+        icon="gauge"
+        title="The pressure alarm only warns"
+        description="A real ventilator also cuts the breath short, so the patient may get very little gas."
+      />
+      <IconRow
+        icon="heart-pulse"
+        title="The heart never slows or stops"
+        description="In a real patient, severe hypoxia or shock leads to bradycardia and cardiac arrest."
+      />
     </RowGroup>
   );
 }
