@@ -96,7 +96,7 @@ export const TOPIC_CASES = {
   ],
   asynchrony: [
     { quoted: { totalRate: 9, vte: 750 }, predicate: hasMissedEfforts },
-    { settings: { pressureSupportCmH2O: 12 }, quoted: { vte: 400, totalRate: 18 }, predicate: negate(hasMissedEfforts) },
+    { settings: { pressureSupportCmH2O: 14 }, quoted: { vte: 420, totalRate: 18 }, predicate: negate(hasMissedEfforts) },
   ],
   capnogram: [
     { quoted: { etco2: 36 }, predicate: hasLevelCo2Plateau },
@@ -124,7 +124,7 @@ export const TOPIC_CASES = {
     { treatment: 'suction', quoted: { pip: 19 }, alarms: [] },
   ],
   'low-vt-alarm': [
-    { waitS: 30, quoted: { vte: 260, vti: 500 }, alarms: ['lowVt'] },
+    { waitS: 30, quoted: { vte: 260, vti: 500, etco2: 20 }, alarms: ['lowVt'] },
     { treatment: 'inflateCuff', waitS: 20, quoted: { vte: 500 }, alarms: [] },
   ],
   'high-vt-alarm': [

@@ -3,6 +3,7 @@ export const ABBREVIATIONS: Record<string, string> = {
   APRV: 'airway pressure release ventilation',
   ARDS: 'acute respiratory distress syndrome',
   ASB: 'assisted spontaneous breathing',
+  BIPAP: 'biphasic positive airway pressure',
   CMV: 'continuous mandatory ventilation',
   'CO₂': 'carbon dioxide',
   COPD: 'chronic obstructive pulmonary disease',

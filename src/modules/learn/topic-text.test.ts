@@ -24,5 +24,5 @@ describe.each(TOPICS)('$id', (topic) => {
 it('does not list an abbreviation that is only part of another', () => {
   const terms = findAbbreviations(getTopic('low-vt-alarm')).map(({ term }) => term);
 
-  expect(terms).toEqual(['VTe']);
+  expect(terms).toEqual(['EtCO₂', 'VTe']);
 });
