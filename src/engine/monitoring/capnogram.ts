@@ -20,7 +20,7 @@ const STILL_FLOW_FRACTION_PER_S = 0.03;
 const STILL_WASHOUT_TICKS = convertSecondsToTicks(3.6);
 const STILL_WASHOUT_DECAY = computeDecayFactor(TICK_S, 0.12);
 
-/** CO2 at the airway, driven by the lung's own flow. */
+/** CO2 at the airway, driven by the flow that passes the sensor. */
 export class Capnogram {
   private readonly sensorVolumeMl: number;
   private readonly stillTickVolumeMl: number;
@@ -49,8 +49,8 @@ export class Capnogram {
   }
 
   /** Advances one tick and returns the CO2 in mmHg. */
-  step(lungFlowLps: number): number {
-    const tickVolumeMl = lungFlowLps * ML_PER_LPS_TICK;
+  step(measuredFlowLps: number): number {
+    const tickVolumeMl = measuredFlowLps * ML_PER_LPS_TICK;
     this.retainedMl += tickVolumeMl;
     if (this.retainedMl > this.peakRetainedMl) this.peakRetainedMl = this.retainedMl;
 

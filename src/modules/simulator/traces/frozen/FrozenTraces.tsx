@@ -82,7 +82,8 @@ function FrozenCharts({
 
   const hasRoomForBoth = arrangement === 'below' || arrangement === 'beside';
   const isSwitchedToLoops = !hasRoomForBoth && areLoopsRequested;
-  const visibleLanes = isSwitchedToLoops ? [pressureLane] : lanes;
+  // A single lane has no second title row for the key to its marks.
+  const visibleLanes = isSwitchedToLoops ? [{ ...pressureLane, markSets: [] }] : lanes;
   const areLoopsVisible = hasRoomForBoth || isSwitchedToLoops;
   const timeText = `${formatNumber(timeAxis.startS + cursorIndex / TICKS_PER_SECOND, 2)} s`;
   const waveformsFlex = arrangement === 'beside' ? 1 : TIME_AXIS_FLEX + visibleLanes.length * LANE_FLEX;

@@ -31,6 +31,17 @@ it.each(['VCV', 'PCV', 'PRVC', 'SIMV', 'PSV', 'APRV'])('selects each %s breath f
   expect(breaths.map(({ selectionIndex }) => findBreathAt(breaths, selectionIndex))).toEqual(breaths);
 });
 
+it('ends a breath where apnoea follows it', () => {
+  const session = createSession();
+  session.advanceTicks(10);
+  session.applySettings({ mode: 'PSV' });
+
+  const breaths = freezeAfter(session, 1100);
+
+  expect(breaths).toHaveLength(1);
+  expect(findBreathAt(breaths, 999)).toBeUndefined();
+});
+
 it('finds no breath in apnoea, and starts the cursor at the newest sample', () => {
   const session = createSession('healthy-passive', {}, { apnoeaS: 60 });
   session.applySettings({ mode: 'PSV' });

@@ -1,4 +1,4 @@
-import type { BreathFinding, BreathKind } from '@/engine';
+import { convertSecondsToTicks, type BreathFinding, type BreathKind } from '@/engine';
 import { readBreathSamples, type BreathSamples } from '@/shared/charts/breath-loops';
 import { computeExtent } from '@/shared/charts/scale';
 
@@ -21,6 +21,9 @@ export type FrozenBreath = {
 /** Less flow than this draws a flat line. */
 const MIN_VISIBLE_FLOW_LPM = 0.5;
 
+/** A longer time without flow is apnoea, and no longer part of the breath before it. */
+const MAX_PAUSE_TICKS = convertSecondsToTicks(5);
+
 /** The breaths that move gas within the newest `sampleCount` samples. Apnoea and disconnection leave none. */
 export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleCount: number): FrozenBreath[] {
   const buffer = simulation.samples;
@@ -40,13 +43,16 @@ export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleC
   };
 
   return [...completedBreaths, currentBreath].flatMap(({ kind, findings, status, startTick, endTick }) => {
-    const flowsLpm = buffer.readRange('flow', Math.max(startTick, windowStartTick), endTick);
-    if (flowsLpm.every((flowLpm) => Math.abs(flowLpm) < MIN_VISIBLE_FLOW_LPM)) return [];
+    const visibleStartTick = Math.max(startTick, windowStartTick);
+    const lastFlowOffset = buffer
+      .readRange('flow', visibleStartTick, endTick)
+      .findLastIndex((flowLpm) => Math.abs(flowLpm) >= MIN_VISIBLE_FLOW_LPM);
+    if (lastFlowOffset === -1) return [];
 
     const bufferedStartTick = Math.max(startTick, buffer.oldestTick + 1);
     const samples = readBreathSamples(buffer, bufferedStartTick, endTick);
     const startIndex = bufferedStartTick - windowStartTick;
-    const endIndex = endTick - windowStartTick;
+    const endIndex = Math.min(endTick, visibleStartTick + lastFlowOffset + MAX_PAUSE_TICKS) - windowStartTick;
     const peakIndex = startIndex + Math.max(0, samples.volume.indexOf(computeExtent(samples.volume).max) - 1);
     const selectionIndex = peakIndex >= 0 ? peakIndex : Math.floor(endIndex / 2);
     return { kind, findings, status, startIndex, endIndex, selectionIndex, samples };
