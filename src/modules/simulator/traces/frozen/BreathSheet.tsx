@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTopic } from '@/content/topics';
 import { colors, space, toneColors } from '@/shared/theme';
-import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Typography } from '@/shared/ui/Typography';
 
-import { useOpenTopic } from '../../components/use-open-topic';
+import { TopicLink } from '../../components/TopicLink';
 import {
   BREATH_KIND_TEXTS,
   BREATH_STATUS_TEXTS,
@@ -55,21 +53,6 @@ function FindingCard({ name, sign, cause, remedy, topicId }: FindingText): React
       ))}
       <TopicLink topicId={topicId} />
     </Card>
-  );
-}
-
-function TopicLink({ topicId }: { topicId: string }): ReactElement {
-  const openTopic = useOpenTopic();
-
-  return (
-    <Button
-      role="link"
-      variant="secondary"
-      size="compact"
-      icon="book-open-variant"
-      label={`Read: ${getTopic(topicId).title}`}
-      onPress={() => openTopic(topicId)}
-    />
   );
 }
 
