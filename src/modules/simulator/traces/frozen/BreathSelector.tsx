@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { alarmColors, MIN_TOUCH_TARGET, panelColors, space } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Touchable } from '@/shared/ui/Touchable';
 
+import { CursorNavigator } from '../../components/CursorNavigator';
 import { BREATH_KIND_TEXTS, BREATH_STATUS_TEXTS, FINDING_TEXTS } from './breath-texts';
 import { BreathSheet } from './BreathSheet';
 import { findBreathAt, type FrozenBreath } from './frozen-breaths';
@@ -24,15 +24,11 @@ export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSel
   const nextBreath = breaths.find(({ startIndex }) => startIndex > cursorIndex);
 
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="chevron-left"
-        label="Previous breath"
-        variant="plain"
-        color={panelColors.text}
-        disabled={!previousBreath}
-        onPress={() => previousBreath && onMoveCursor(previousBreath.selectionIndex)}
-      />
+    <CursorNavigator
+      previous={{ label: 'Previous breath', index: previousBreath?.selectionIndex }}
+      next={{ label: 'Next breath', index: nextBreath?.selectionIndex }}
+      onMoveCursor={onMoveCursor}
+    >
       {breath ? (
         <BreathLabel breath={breath} position={`Breath ${breaths.indexOf(breath) + 1} of ${breaths.length}`} />
       ) : (
@@ -45,15 +41,7 @@ export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSel
           </FittedText>
         </View>
       )}
-      <IconButton
-        icon="chevron-right"
-        label="Next breath"
-        variant="plain"
-        color={panelColors.text}
-        disabled={!nextBreath}
-        onPress={() => nextBreath && onMoveCursor(nextBreath.selectionIndex)}
-      />
-    </View>
+    </CursorNavigator>
   );
 }
 
@@ -85,7 +73,6 @@ function BreathLabel({ breath, position }: { breath: FrozenBreath; position: str
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
   label: { flex: 1, height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

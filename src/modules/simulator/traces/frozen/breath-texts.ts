@@ -54,7 +54,7 @@ export const FINDING_TEXTS: Record<BreathFinding, FindingText> = {
     cause:
       'The effort was too small to reach the trigger. Usually it first had to overcome auto-PEEP; weakness or an insensitive trigger does the same.',
     remedy:
-      'Make the trigger more sensitive. Trap less gas with smaller breaths or less pressure support. In COPD, PEEP set below the auto-PEEP makes triggering easier.',
+      'Trap less gas with smaller breaths or less pressure support, and check that the trigger is sensitive. In COPD, modest PEEP helps if it stays below the total PEEP.',
     topicId: 'asynchrony',
   },
   doubleTrigger: {
@@ -79,7 +79,7 @@ export const FINDING_TEXTS: Record<BreathFinding, FindingText> = {
     cause:
       'Expiration is too short for these lungs to empty. The gas left behind holds pressure above PEEP: auto-PEEP.',
     remedy:
-      'Allow longer to breathe out: lower the rate, give smaller breaths and shorten the inspiratory time. Treat any obstruction.',
+      'Allow longer to breathe out: lower the rate, give smaller breaths and shorten the inspiratory time. On pressure support, give less. Treat any obstruction.',
     topicId: 'auto-peep',
   },
   overdistension: {

@@ -11,7 +11,7 @@ import { MAX_LAG_TICKS } from './display-clock';
 
 type EraseBarProps = { lane: LaneTemplate; plot: Plot; displayTick: SharedValue<number> };
 
-/** Covers the stroke of a trace that runs along an edge of the plot. */
+/** Covers the stroke of a trace that ends at an edge of the bar, or runs along an edge of the plot. */
 const MARGIN = 1;
 
 /**
@@ -23,7 +23,7 @@ export function EraseBar({ lane, plot, displayTick }: EraseBarProps): ReactEleme
   const sampleSpacing = plot.width / sampleCount;
   const top = plot.y - MARGIN;
   const height = plot.height + getMarkRowHeight(lane) + 2 * MARGIN;
-  const width = MAX_LAG_TICKS * sampleSpacing + MARGIN;
+  const width = MAX_LAG_TICKS * sampleSpacing + 2 * MARGIN;
   const gridLines = lane.isValueAxisHidden ? [] : getGridLines(plot);
 
   const positionStyle = useAnimatedStyle(() => ({
@@ -35,7 +35,7 @@ export function EraseBar({ lane, plot, displayTick }: EraseBarProps): ReactEleme
       {/* The first bar enters on the left as the second leaves on the right. */}
       <Animated.View
         testID={`erase-bar-${lane.channel}`}
-        style={[styles.barPair, { left: MARGIN - plot.width, width: plot.width + width, height }, positionStyle]}
+        style={[styles.barPair, { left: -plot.width, width: plot.width + width, height }, positionStyle]}
       >
         {['entering', 'leaving'].map((key) => (
           <View key={key} style={[styles.bar, { width }]}>

@@ -14,10 +14,13 @@ export function useDisplayClock(draw: (state: SessionState, playedTicks: number)
   const isRunning = useSessionState((state) => state.isRunning);
   const playedTicksRef = useRef(0);
   const newestTick = useSharedValue(0);
+  const paintedTick = useSharedValue(0);
   const displayTick = useSharedValue(-TARGET_LAG_TICKS);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    displayTick.set(advanceDisplayTick(displayTick.get(), newestTick.get(), timeSincePreviousFrame ?? 0));
+    displayTick.set(advanceDisplayTick(displayTick.get(), paintedTick.get(), timeSincePreviousFrame ?? 0));
+    // A canvas shows new samples one frame after it receives them, and the display must not run ahead of it.
+    paintedTick.set(newestTick.get());
   }, false);
   useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
 
