@@ -1,12 +1,16 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { CompareScreen } from '@/modules/compare';
+import { ArticleScreen } from '@/modules/learn';
+import { PatientPickerScreen } from '@/modules/patients';
+import { SettingsScreen } from '@/modules/settings';
+import { TutorialRunnerScreen } from '@/modules/tutorials';
 import type { RootStackParams } from '@/shared/routes';
 import { colors } from '@/shared/theme';
 
 import { HomeTabs } from './HomeTabs';
-import { STACK_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -26,10 +30,11 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        {STACK_ROUTES.map(({ name, component }) => (
-          // StackEntry has already matched each component to its route; the union loses that pairing.
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
-        ))}
+        <Stack.Screen name="PatientPicker" component={PatientPickerScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="TutorialRunner" component={TutorialRunnerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,14 +6,10 @@ import { Text } from 'react-native';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-const TABS = [
-  { name: 'Simulator', icon: 'pulse' },
-  { name: 'Learn', icon: 'school' },
-];
 
 it('selects a tapped tab and shows its screen', async () => {
   await renderAsync(
-    <Tabs.Navigator tabBar={(props) => <TabBar {...props} tabs={TABS} />}>
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Simulator">{() => null}</Tabs.Screen>
       <Tabs.Screen name="Learn">{() => <Text>Topics</Text>}</Tabs.Screen>
     </Tabs.Navigator>,

@@ -3,44 +3,36 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, fontScaleLimits, maxWidths, MIN_TOUCH_TARGET, space } from '@/shared/theme';
-import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Typography } from '@/shared/ui/Typography';
 
-import type { TabEntry } from './route-entry';
-
-type TabBarProps = BottomTabBarProps & {
-  /** In the order of `state.routes`. */
-  tabs: readonly TabEntry[];
-};
-
-export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isCompact = width > height;
 
-  function selectTab(name: string, index: number): void {
+  function selectTab(key: string, name: string): void {
     // useScrollToTop listens for this event.
-    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     navigation.navigate(name);
   }
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View role="tablist" style={styles.tabList}>
-        {tabs.map(({ name, icon }, index) => {
+        {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? colors.accent : colors.textSecondary;
           return (
             <Touchable
-              key={name}
+              key={key}
               role="tab"
               aria-label={name}
               aria-selected={isSelected}
-              onPress={() => selectTab(name, index)}
+              onPress={() => selectTab(key, name)}
               style={[styles.tab, isCompact && styles.compactTab]}
             >
               {isSelected && <View style={styles.indicator} />}
-              <Icon name={icon} size={24} color={color} />
+              {descriptors[key]?.options.tabBarIcon?.({ focused: isSelected, color, size: 24 })}
               <Typography
                 variant={isCompact ? 'label' : 'tabLabel'}
                 color={color}
