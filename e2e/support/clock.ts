@@ -16,12 +16,14 @@ function installFrameScheduler() {
   let lastId = 0;
   let areFramesSuspended = false;
 
+  // Also runs the earlier callbacks that a suspension skipped: Reanimated's UI queue depends on their order.
   function scheduleCallback(id: number) {
     requestNativeFrame(() => {
-      const callback = callbacksById.get(id);
-      if (areFramesSuspended || !callback) return;
-      callbacksById.delete(id);
-      callback(performance.now());
+      for (const [pendingId, callback] of callbacksById) {
+        if (areFramesSuspended || pendingId > id) return;
+        callbacksById.delete(pendingId);
+        callback(performance.now());
+      }
     });
   }
 
