@@ -128,11 +128,14 @@ test('a drill on a small phone makes room for Tools, and a wrong treatment count
   await passStep(page);
 
   await expect(page.getByRole('button', { name: /^Step 2\./ })).toBeVisible();
+  await expect(page.getByTestId('tools-card')).toBeHidden();
+  await pressButton(page, 'Tools');
   await pressButton(page, 'Examine & treat');
   await pressButton(page, 'Give a bronchodilator');
   await pressButton(page, 'Withdraw the tube');
   await passStep(page, 5);
 
+  await pressButton(page, 'Tools');
   await pressButton(page, 'Examine & treat');
   await pressButton(page, 'Inflate the cuff');
   await passStep(page);

@@ -53,11 +53,9 @@ export function SimulatorWorkspace({
   // Without the settings, a side column that holds only the toolbar gives its width to the frozen traces.
   const isToolbarOnly = isSideBySide && isFrozen && !isToolsOpen && !stepCard;
   const sideStyle = isToolbarOnly ? styles.toolbarColumn : styles.sideControls;
-  const stackedStyle = isFrozen && !isToolsOpen ? null : styles.stackedControls;
-
-  function revealCard(): void {
-    scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
-  }
+  const stackedStyle = isToolsOpen
+    ? [styles.stackedControls, styles.stackedTools]
+    : !isFrozen && styles.stackedControls;
 
   return (
     <View style={styles.workspace}>
@@ -78,7 +76,7 @@ export function SimulatorWorkspace({
             <Toolbar isVertical={isToolbarOnly} hasLoopsButton={variant === 'tutorial' && !isTablet}>
               {toolbarButtons}
             </Toolbar>
-            <ToolsSlot isTutorial={variant === 'tutorial'} onShowPage={revealCard}>
+            <ToolsSlot isTutorial={variant === 'tutorial'}>
               {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
               <View style={isFrozen && styles.hidden}>
                 {variant === 'simulator' && <FirstVisitTip />}
@@ -87,7 +85,7 @@ export function SimulatorWorkspace({
                   settings={settings}
                   layout={isTablet ? 'rows' : 'tiles'}
                   onChange={session.applySettings}
-                  onSelectSetting={revealCard}
+                  onSelectSetting={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
                 />
               </View>
             </ToolsSlot>
@@ -110,6 +108,8 @@ const styles = StyleSheet.create({
   stackedStepCard: { marginBottom: 6 },
   // The controls give up height before the panel does, down to one row of tiles and the editor.
   stackedControls: { flexShrink: 1000, minHeight: 128 },
+  // The toolbar and the whole Tools card, so that a hold's result and the button that closes it stay in view.
+  stackedTools: { minHeight: 221 },
   stackedContent: { paddingBottom: 6 },
   sideControls: { width: '44%', minWidth: 304, maxWidth: 380 },
   toolbarColumn: { width: 76 },

@@ -10,12 +10,15 @@ import { HoldPage } from './holds/HoldPage';
 import { ToolMenu } from './ToolMenu';
 import type { ToolsPage } from './tools-state';
 
-type ToolsCardProps = { page: ToolsPage; isTutorial: boolean; height: number; onLayout?: () => void };
+type ToolsCardProps = { page: ToolsPage; isTutorial: boolean; height: number };
 
 /** Fits three rows of tiles, or a hold's four results. */
 const MIN_HEIGHT_PT = 163;
 
-export function ToolsCard({ page, isTutorial, height, onLayout }: ToolsCardProps): ReactElement {
+/** Fits beneath the toolbar of a 640 pt phone, where taller settings scroll. */
+const MAX_HEIGHT_PT = 194;
+
+export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactElement {
   const session = useSession();
 
   useFocusEffect(() => {
@@ -28,7 +31,7 @@ export function ToolsCard({ page, isTutorial, height, onLayout }: ToolsCardProps
   });
 
   return (
-    <Card testID="tools-card" onLayout={onLayout} style={[styles.card, { height }]}>
+    <Card testID="tools-card" style={[styles.card, { height }]}>
       {page === 'menu' && <ToolMenu isTutorial={isTutorial} />}
       {page === 'outcome' && <OutcomePage isTutorial={isTutorial} />}
       {(page === 'inspiratory' || page === 'expiratory') && <HoldPage kind={page} />}
@@ -37,6 +40,5 @@ export function ToolsCard({ page, isTutorial, height, onLayout }: ToolsCardProps
 }
 
 const styles = StyleSheet.create({
-  // The maximum applies on a tablet, whose settings card is far taller.
-  card: { minHeight: MIN_HEIGHT_PT, maxHeight: 280, padding: 0, overflow: 'hidden' },
+  card: { minHeight: MIN_HEIGHT_PT, maxHeight: MAX_HEIGHT_PT, padding: 0, overflow: 'hidden' },
 });

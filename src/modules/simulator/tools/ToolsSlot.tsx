@@ -4,15 +4,10 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSessionState } from '../session/SessionProvider';
 import { ToolsCard } from './ToolsCard';
 
-type ToolsSlotProps = {
-  isTutorial: boolean;
-  /** Called once a page of the card is laid out, so that a scrolling parent can reveal it. */
-  onShowPage?: () => void;
-  children: ReactNode;
-};
+type ToolsSlotProps = { isTutorial: boolean; children: ReactNode };
 
-/** Shows `children`, or while Tools is open a card of the same height, so that the traces keep their size. */
-export function ToolsSlot({ isTutorial, onShowPage, children }: ToolsSlotProps): ReactElement {
+/** Shows `children`, or while Tools is open a card in a slot of the same height, so that the traces keep their size. */
+export function ToolsSlot({ isTutorial, children }: ToolsSlotProps): ReactElement {
   const page = useSessionState((state) => state.toolsPage);
   const [height, setHeight] = useState(0);
 
@@ -26,7 +21,9 @@ export function ToolsSlot({ isTutorial, onShowPage, children }: ToolsSlotProps):
         {children}
       </View>
       {page !== null && (
-        <ToolsCard key={page} page={page} isTutorial={isTutorial} height={height} onLayout={onShowPage} />
+        <View style={{ minHeight: height }}>
+          <ToolsCard page={page} isTutorial={isTutorial} height={height} />
+        </View>
       )}
     </>
   );

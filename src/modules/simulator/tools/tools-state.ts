@@ -49,8 +49,11 @@ export const INITIAL_TOOLS_STATE: ToolsState = {
 
 export const SKIP_DURATION_S = 120;
 
-/** Each step also redraws the traces, so a shorter one multiplies that cost. */
-const SKIP_STEP_S = 2;
+/**
+ * Each step publishes a snapshot, which must match the sample buffer, and so redraws the traces. A shorter step
+ * multiplies that cost, and a longer one overruns its slice.
+ */
+const SKIP_STEP_S = 6;
 
 export function createToolCommands({ getState, setState }: StoreApi<SessionState>): ToolCommands {
   function startComplication(type: ComplicationType, { isNamed } = { isNamed: false }): boolean {

@@ -4,14 +4,21 @@ import { useWorkspaceLayout } from '@/modules/simulator';
 
 import type { TutorialSession } from './tutorial-session';
 
-/** Collapses the step card when a page of Tools opens on a display that is too short for both. */
+/** On a display that is too short for both, opening Tools collapses the step card, and expanding it closes Tools. */
 export function useCollapseForTools(session: TutorialSession): void {
   const layout = useWorkspaceLayout();
 
   useEffect(() => {
     if (layout !== 'shortPhone' && layout !== 'landscapePhone') return;
-    return session.simulator.subscribe(({ toolsPage }, previousState) => {
+    const unsubscribeFromTools = session.simulator.subscribe(({ toolsPage }, previousState) => {
       if (toolsPage !== null && toolsPage !== previousState.toolsPage) session.setCardText('none');
     });
+    const unsubscribeFromCard = session.subscribe(({ cardText }, previousState) => {
+      if (cardText !== 'none' && cardText !== previousState.cardText) session.simulator.setToolsPage(null);
+    });
+    return () => {
+      unsubscribeFromTools();
+      unsubscribeFromCard();
+    };
   }, [layout, session]);
 }
