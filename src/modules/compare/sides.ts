@@ -7,7 +7,7 @@ import {
   type PatientProfile,
   type SettingKey,
 } from '@/engine';
-import { appendUnit, formatSetting, MANDATORY_TYPE_NAMES, SETTINGS } from '@/shared/format';
+import { appendUnit, formatSettingValue, SETTINGS } from '@/shared/format';
 
 export const SIDES = ['A', 'B'] as const;
 
@@ -51,8 +51,4 @@ export function describeDistinction({ patient, settings }: CompleteScenario, oth
   if (key === undefined) return patient.shortName;
   const valueText = appendUnit(formatSettingValue(key, settings), SETTINGS[key].unit);
   return key === 'simvMandatoryType' ? `${valueText} SIMV` : `${SETTINGS[key].label} ${valueText}`;
-}
-
-export function formatSettingValue(key: SettingKey, settings: CompleteSettings): string {
-  return key === 'simvMandatoryType' ? MANDATORY_TYPE_NAMES[settings[key]] : formatSetting(key, settings[key]);
 }

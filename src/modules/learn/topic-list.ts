@@ -21,10 +21,6 @@ export function buildTopicList(query: string): TopicListItem[] {
   return [...buildGroupItems('Best matches', bestMatches), ...buildGroupItems('Mentioned in', mentions)];
 }
 
-export function formatTopicCount(count: number): string {
-  return count === 1 ? '1 topic' : `${count} topics`;
-}
-
 function buildGroupItems(title: string, topics: readonly LearnTopic[]): TopicListItem[] {
   if (topics.length === 0) return [];
   return [

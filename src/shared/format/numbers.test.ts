@@ -3,6 +3,7 @@ import { getSettingRange, NUMERIC_SETTING_KEYS } from '@/engine';
 
 import {
   appendUnit,
+  formatCount,
   formatIeRatio,
   formatMinutesAndSeconds,
   formatNumber,
@@ -19,6 +20,14 @@ it.each([
   [null, 0, '–'],
 ])('formats %p to %i decimal places as %s', (value, precision, expected) => {
   expect(formatNumber(value, precision)).toBe(expected);
+});
+
+it.each([
+  [0, '0 topics'],
+  [1, '1 topic'],
+  [2, '2 topics'],
+])('formats a count of %i as %s', (count, expected) => {
+  expect(formatCount(count, 'topic')).toBe(expected);
 });
 
 it('never rounds to negative zero', () => {

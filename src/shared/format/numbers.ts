@@ -28,6 +28,11 @@ export function appendUnit(valueText: string, unit: string): string {
   return unit === '%' ? `${valueText}%` : `${valueText} ${unit}`;
 }
 
+/** "1 topic", "3 topics". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 /** Ti/Te as `formatIeRatio` displays it: the longer phase is rounded to one decimal place. */
 export function roundIeRatio(ieRatio: number): number {
   return ieRatio >= 1 ? roundToPrecision(ieRatio, 1) : 1 / roundToPrecision(1 / ieRatio, 1);

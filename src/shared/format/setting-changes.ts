@@ -1,6 +1,6 @@
-import { getModeSettingKeys, type SettingKey, type VentSettings } from '@/engine';
+import { getModeSettingKeys, type VentSettings } from '@/engine';
 
-import { formatSetting, MANDATORY_TYPE_NAMES, SETTINGS, type SettingFormat } from './settings';
+import { formatSettingValue, SETTINGS, type SettingFormat } from './settings';
 
 /** The texts are as displayed, without `unit`. */
 export type SettingChange = Pick<SettingFormat, 'label' | 'name' | 'unit'> & {
@@ -11,12 +11,6 @@ export type SettingChange = Pick<SettingFormat, 'label' | 'name' | 'unit'> & {
 
 const MODE_FORMAT = { label: 'Mode', name: 'Mode', unit: '' };
 
-function formatValue(key: SettingKey, settings: VentSettings): string {
-  return key === 'simvMandatoryType'
-    ? MANDATORY_TYPE_NAMES[settings[key] ?? 'volume']
-    : formatSetting(key, settings[key]);
-}
-
 /** The mode, and the settings that act in `current`, that differ from `previous`. */
 export function listSettingChanges(previous: VentSettings, current: VentSettings): SettingChange[] {
   const previousKeys = getModeSettingKeys(previous);
@@ -24,8 +18,8 @@ export function listSettingChanges(previous: VentSettings, current: VentSettings
     { ...MODE_FORMAT, previousText: previous.mode, currentText: current.mode },
     ...getModeSettingKeys(current).map((key) => ({
       ...SETTINGS[key],
-      previousText: previousKeys.includes(key) ? formatValue(key, previous) : null,
-      currentText: formatValue(key, current),
+      previousText: previousKeys.includes(key) ? formatSettingValue(key, previous) : null,
+      currentText: formatSettingValue(key, current),
     })),
   ];
   return candidates.filter(({ previousText, currentText }) => previousText !== currentText);

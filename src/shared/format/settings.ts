@@ -58,6 +58,13 @@ export function formatSetting(key: NumericSettingKey, value: number | undefined)
   return formatNumber(value === undefined ? null : value * scale, precision);
 }
 
+/** The displayed value of `key` in `settings`, numeric or not, without its unit. */
+export function formatSettingValue(key: SettingKey, settings: VentSettings): string {
+  return key === 'simvMandatoryType'
+    ? MANDATORY_TYPE_NAMES[settings[key] ?? 'volume']
+    : formatSetting(key, settings[key]);
+}
+
 export function formatSettingWithUnit(key: NumericSettingKey, value: number): string {
   return appendUnit(formatSetting(key, value), SETTINGS[key].unit);
 }

@@ -42,7 +42,11 @@ it.each([
 });
 
 it.each([
+  ['vte', { min: 360, max: 430 }, '360–430 mL'],
+  ['pplat', { max: 30 }, '30 cmH₂O or less'],
+  ['spo2', { min: 94 }, '94% or more'],
   ['paco2', { min: 35, max: 45 }, '4.7–6.0 kPa'],
+  ['ieRatio', { min: 0.33, max: 0.67 }, '1:1.5 to 1:3.0'],
   ['ieRatio', { max: 1 / 3 }, '1:3.0 or longer'],
 ] as const)('formats the range of %s', (metric, range, expected) => {
   expect(formatTeachingRange(metric, range, 'kPa')).toBe(expected);

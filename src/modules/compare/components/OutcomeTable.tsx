@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { AlarmPriority } from '@/engine';
-import { ALARM_NAMES, appendUnit, getMetricUnit, METRICS, SETTINGS } from '@/shared/format';
+import { ALARM_NAMES, appendUnit, formatSettingValue, getMetricUnit, METRICS, SETTINGS } from '@/shared/format';
 import { colors, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -9,7 +9,7 @@ import { usePrefs } from '@/storage';
 
 import { COMPARED_METRICS, type Outcome } from '../outcome/outcome';
 import { getValueDisplay } from '../outcome/value-display';
-import { formatSettingValue, listDifferingSettings, SIDES, type Pair, type Side } from '../sides';
+import { listDifferingSettings, SIDES, type Pair, type Side } from '../sides';
 import { listOutcomeNotes } from '../summary/notes';
 import { SIDE_COLORS } from './side-colors';
 import { TableRow } from './TableRow';

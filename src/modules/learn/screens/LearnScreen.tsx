@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { LearnTopic } from '@/content/topics';
+import { formatCount } from '@/shared/format';
 import { useRootNavigation } from '@/shared/routes';
 import { SCREEN_PADDING, space } from '@/shared/theme';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -18,7 +19,7 @@ import { LinkedTopicCard } from '../components/LinkedTopicCard';
 import { SearchField } from '../components/SearchField';
 import { TopicCard } from '../components/TopicCard';
 import { useLinkedTopic } from '../topic-link';
-import { buildTopicList, formatTopicCount, type TopicListItem } from '../topic-list';
+import { buildTopicList, type TopicListItem } from '../topic-list';
 
 export function LearnScreen(): ReactElement {
   const linkedTopic = useLinkedTopic();
@@ -39,7 +40,7 @@ function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactEl
   const isSearching = query.trim() !== '';
   const topicCount = items.filter((item) => item.type === 'topic').length;
   useScrollToTop(listRef);
-  useAnnouncement(isSearching ? `${formatTopicCount(topicCount)} found` : null);
+  useAnnouncement(isSearching ? `${formatCount(topicCount, 'topic')} found` : null);
 
   function openTopic(topicId: string): void {
     Keyboard.dismiss();
@@ -55,7 +56,7 @@ function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactEl
       CellRendererComponent={ListCell}
       renderItem={({ item }) =>
         item.type === 'heading' ? (
-          <GroupHeading title={item.title} detail={formatTopicCount(item.topicCount)} style={styles.heading} />
+          <GroupHeading title={item.title} detail={formatCount(item.topicCount, 'topic')} style={styles.heading} />
         ) : (
           <TopicCard topic={item.topic} onPress={() => openTopic(item.topic.id)} style={styles.card} />
         )

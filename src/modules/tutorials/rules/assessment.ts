@@ -1,6 +1,6 @@
 import type { Target, TutorialStep } from '@/content/tutorials';
 import { convertSecondsToTicks, type Readouts, type SimState } from '@/engine';
-import { roundMetric } from '@/shared/format';
+import { getRangeStatus, type RangeStatus } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
 import { forecastReadouts } from './forecast';
@@ -38,13 +38,11 @@ export type StepAssessment = Readonly<{
   verdict: 'onTarget' | 'pending' | 'offTarget';
 }>;
 
+const MISS_DIRECTIONS: Record<RangeStatus, MissDirection | null> = { low: 'tooLow', inRange: null, high: 'tooHigh' };
+
 /** Rounds the value and both bounds as they are displayed. Returns null when `value` is in range. */
 export function compareWithTarget(target: Target, value: number, co2Unit: Co2Unit): MissDirection | null {
-  const { metric, min, max } = target;
-  const displayedValue = roundMetric(metric, value, co2Unit);
-  if (min !== undefined && displayedValue < roundMetric(metric, min, co2Unit)) return 'tooLow';
-  if (max !== undefined && displayedValue > roundMetric(metric, max, co2Unit)) return 'tooHigh';
-  return null;
+  return MISS_DIRECTIONS[getRangeStatus(target.metric, value, target, co2Unit)];
 }
 
 function assessTarget(target: Target, forecast: readonly Readouts[], observation: Observation): TargetAssessment {

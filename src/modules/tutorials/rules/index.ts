@@ -1,4 +1,4 @@
-export type { Blocker, StepAssessment, TargetAssessment, TargetStatus } from './assessment';
+export type { TargetAssessment, TargetStatus } from './assessment';
 export * from './effects';
 export * from './observation';
 export * from './run';

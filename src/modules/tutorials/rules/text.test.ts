@@ -1,24 +1,13 @@
 import { getTutorial } from '@/content/tutorials';
 import { TutorialPlayer } from '@test/tutorial-player';
 
-import { describeMissedValue, describeMisses, formatTargetRange, formatTutorialText } from './text';
+import { describeMissedValue, describeMisses, formatTutorialText } from './text';
 
 it.each([
   ['mmHg', 'From 45 mmHg to 60 mmHg.'],
   ['kPa', 'From 6.0 kPa to 8.0 kPa.'],
 ])('formatTutorialText writes gas figures in %s', (co2Unit, expected) => {
   expect(formatTutorialText('From {gas:45} to {gas:60}.', co2Unit)).toBe(expected);
-});
-
-it.each([
-  [{ metric: 'vte', min: 360, max: 430 }, '360–430 mL'],
-  [{ metric: 'pplat', max: 30 }, '30 cmH₂O or less'],
-  [{ metric: 'spo2', min: 94 }, '94% or more'],
-  [{ metric: 'paco2', min: 35, max: 45 }, '4.7–6.0 kPa'],
-  [{ metric: 'ieRatio', max: 0.25 }, '1:4.0 or longer'],
-  [{ metric: 'ieRatio', min: 0.33, max: 0.67 }, '1:1.5 to 1:3.0'],
-])('formatTargetRange writes %j as "%s"', (target, expected) => {
-  expect(formatTargetRange(target, 'kPa')).toBe(expected);
 });
 
 it.each([

@@ -1,4 +1,3 @@
-import type { Target } from '@/content/tutorials';
 import { formatMetricWithUnit, formatTeachingRange, METRICS } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
@@ -24,11 +23,6 @@ export function formatTutorialText(text: string, co2Unit: Co2Unit): string {
   return text.replace(/\{gas:(\d+)\}/g, (_, mmHg: string) => formatMetricWithUnit('paco2', Number(mmHg), co2Unit));
 }
 
-/** "360–430 mL", "30 cmH₂O or less", "94% or more". */
-export function formatTargetRange(target: Target, co2Unit: Co2Unit): string {
-  return formatTeachingRange(target.metric, target, co2Unit);
-}
-
 /** "VTe 480 mL is too high. Aim for 360–430 mL." */
 export function describeMissedValue(assessment: TargetAssessment, co2Unit: Co2Unit): string {
   const { target, value, status, missDirection } = assessment;
@@ -41,7 +35,7 @@ export function describeMissedValue(assessment: TargetAssessment, co2Unit: Co2Un
       ? `leaves too little time to breathe ${missDirection === 'tooHigh' ? 'out' : 'in'}`
       : `is ${status === missDirection ? direction : `heading ${direction}`}`;
   const reading = `${label} ${formatMetricWithUnit(target.metric, value, co2Unit)}`;
-  return `${reading} ${finding}. Aim for ${formatTargetRange(target, co2Unit)}.`;
+  return `${reading} ${finding}. Aim for ${formatTeachingRange(target.metric, target, co2Unit)}.`;
 }
 
 /** One sentence for each reason that the step is off target. */

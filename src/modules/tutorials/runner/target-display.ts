@@ -1,17 +1,11 @@
 import type { Target } from '@/content/tutorials';
 import type { VentMode } from '@/engine';
-import { formatMetric, formatMetricWithUnit, METRICS } from '@/shared/format';
+import { formatMetric, formatMetricWithUnit, formatTeachingRange, METRICS } from '@/shared/format';
 import type { Tone } from '@/shared/theme';
 import type { IconName } from '@/shared/ui/Icon';
 import type { Co2Unit } from '@/storage';
 
-import {
-  formatTargetRange,
-  TARGET_STATUS_LABELS,
-  type TargetAssessment,
-  type TargetStatus,
-  type TutorialRun,
-} from '../rules';
+import { TARGET_STATUS_LABELS, type TargetAssessment, type TargetStatus, type TutorialRun } from '../rules';
 
 export type TargetDisplay = {
   label: string;
@@ -42,7 +36,7 @@ function formatShortRange({ metric, min, max }: Target, co2Unit: Co2Unit): strin
 
 function describeTarget({ target, value, status, missDirection }: TargetAssessment, co2Unit: Co2Unit): TargetDisplay {
   const { label } = METRICS[target.metric];
-  const rangeText = formatTargetRange(target, co2Unit);
+  const rangeText = formatTeachingRange(target.metric, target, co2Unit);
   const reading = `${label} ${formatMetricWithUnit(target.metric, value, co2Unit)}`;
   const unmetTone = missDirection === null ? 'warning' : 'error';
   return {
