@@ -1,11 +1,9 @@
 export { SimulatorWorkspace } from './components/SimulatorWorkspace';
 export { ToolbarButton } from './components/ToolbarButton';
 export { useOpenTopic } from './components/use-open-topic';
-export { useReadout, type ReadoutDisplay } from './components/use-readout';
 export { useWorkspaceLayout } from './components/use-workspace-layout';
 export { SettingsCard } from './controls/SettingsCard';
 export { SimulatorScreen } from './screens/SimulatorScreen';
-export { createSimulatorSession } from './session/session';
-export type { PanelTab, SessionState, SimulatorSession, SimulatorView } from './session/session';
+export { createSimulatorSession, type SimulatorSession } from './session/session';
 export { MainSessionProvider, SessionProvider, useSession, useSessionState } from './session/SessionProvider';
 export { SWEEP_DURATIONS_S } from './traces/sweep-durations';

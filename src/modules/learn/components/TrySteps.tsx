@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createLinkScenario, type LearnTopic } from '@/content/topics';
-import { formatSettingsSummary } from '@/shared/format';
 import { space } from '@/shared/theme';
-import { Badge } from '@/shared/ui/Badge';
+import { ScenarioBadges } from '@/shared/ui/ScenarioBadges';
 
 import { ItemList } from './ItemList';
 
@@ -14,10 +13,7 @@ export function TrySteps({ topic }: { topic: LearnTopic }): ReactElement {
 
   return (
     <View style={styles.steps}>
-      <View style={styles.badges}>
-        <Badge label={patient.shortName} tone="accent" />
-        <Badge label={formatSettingsSummary(settings)} />
-      </View>
+      <ScenarioBadges patient={patient} settings={settings} />
       <ItemList
         items={topic.trySteps.map(({ action, result }) => ({ term: action, text: result }))}
         marker="step"
@@ -29,5 +25,4 @@ export function TrySteps({ topic }: { topic: LearnTopic }): ReactElement {
 
 const styles = StyleSheet.create({
   steps: { gap: space.md },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { clamp } from '@/engine';
-import { alarmColors, fontScaleLimits, MIN_TOUCH_TARGET, panelColors, space } from '@/shared/theme';
+import { alarmColors, MIN_TOUCH_TARGET, panelColors, space } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
+import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 import { usePrefs } from '@/storage';
 
 import { useSession, useSessionState } from '../session/SessionProvider';
@@ -26,7 +26,6 @@ const SILENCED_COLORS = { text: panelColors.text, fill: panelColors.selected };
 export function AlarmBanner(): ReactElement {
   const session = useSession();
   const { co2Unit } = usePrefs();
-  const { fontScale } = useWindowDimensions();
   const summary = useSessionState((state) => formatAlarmSummary(state.snapshot.activeAlarms, co2Unit));
   const priority = useSessionState((state) => state.snapshot.activeAlarms[0]?.priority ?? null);
   const isSilenced = useSessionState((state) => state.snapshot.silenceRemainingS > 0);
@@ -38,7 +37,7 @@ export function AlarmBanner(): ReactElement {
   const activeColors = priority && (isSilenced ? SILENCED_COLORS : alarmColors[priority]);
   const { text: color, fill } = activeColors ?? IDLE_COLORS;
   const labelLineCount = notice ? 1 : 2;
-  const height = MIN_TOUCH_TARGET * clamp(fontScale, 1, fontScaleLimits.compact);
+  const height = useScaledHeight(MIN_TOUCH_TARGET);
 
   return (
     <View testID="alarm-banner" style={[styles.banner, { height, backgroundColor: fill }]}>

@@ -2,7 +2,7 @@ import { ALARM_LIMIT_RANGES, type AlarmLimitKey, type AlarmType, type NumericRan
 import { ALARM_NAMES, formatNumber, MMHG_PER_KPA, snapToStep } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
-import { computePrvcCeilingCmH2O } from './alarm-text';
+import { computePrvcCeilingCmH2O } from './ventilator-notice';
 
 const KPA_STEP = 0.1;
 

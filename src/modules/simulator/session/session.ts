@@ -2,14 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
 import { createScenario, loadSimulation, type Scenario, type SimState, type Simulation } from '@/engine';
+import type { BreathSamples } from '@/shared/charts/breath-loops';
 
 import { createToolCommands, INITIAL_TOOLS_STATE, type ToolCommands, type ToolsState } from '../tools/tools-state';
 
 export type SimulatorView = 'ventilator' | 'bedside';
 
 export type PanelTab = 'waveforms' | 'loops' | 'trends';
-
-export type BreathSamples = Readonly<Record<'pressure' | 'flow' | 'volume', Float32Array>>;
 
 export type SessionState = Readonly<{
   /** Mutable, so never read it during render. Replaced on load and on reset. */

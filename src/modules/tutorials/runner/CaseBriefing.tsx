@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getPatient } from '@/content/patients';
 import { TUTORIAL_GROUP_TITLES, type Tutorial } from '@/content/tutorials';
-import { formatSettingsSummary } from '@/shared/format';
 import { colors, space } from '@/shared/theme';
-import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { IconRow } from '@/shared/ui/IconRow';
 import { PageTitle } from '@/shared/ui/PageTitle';
 import { RowGroup } from '@/shared/ui/RowGroup';
+import { ScenarioBadges } from '@/shared/ui/ScenarioBadges';
 import { Screen } from '@/shared/ui/Screen';
 import { StackHeader } from '@/shared/ui/StackHeader';
 import { Typography } from '@/shared/ui/Typography';
@@ -34,10 +33,11 @@ export function CaseBriefing({ tutorial, onBegin }: { tutorial: Tutorial; onBegi
           The case
         </Typography>
         <Typography>{formatTutorialText(tutorial.caseSummary, co2Unit)}</Typography>
-        <View style={styles.badges}>
-          <Badge label={getPatient(tutorial.patientId).shortName} tone="accent" />
-          <Badge label={formatSettingsSummary(tutorial.startSettings)} />
-        </View>
+        <ScenarioBadges
+          patient={getPatient(tutorial.patientId)}
+          settings={tutorial.startSettings}
+          style={styles.badges}
+        />
       </Card>
       <GroupHeading
         title="How it works"
@@ -66,5 +66,5 @@ export function CaseBriefing({ tutorial, onBegin }: { tutorial: Tutorial; onBegi
 
 const styles = StyleSheet.create({
   case: { gap: space.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  badges: { marginTop: space.sm },
 });

@@ -4,10 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
+import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 
 import { REQUIRED_BREATH_COUNT, type TutorialRun } from '../rules';
 import { describeHiddenMiss, describeStreak, insertSentenceBreak } from './step-status';
-import { useScaledHeight } from './use-scaled-height';
 
 /** The streak, or the reason that it cannot start. Both occupy the same height. */
 export function StepStatus({ run }: { run: TutorialRun }): ReactElement {

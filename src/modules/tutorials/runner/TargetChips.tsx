@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
+import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 
 import type { TutorialRun } from '../rules';
 import { describeTargets, type TargetDisplay } from './target-display';
-import { useScaledHeight } from './use-scaled-height';
 
 const ROW_HEIGHT_PT = 40;
 const MAX_WIDE_CHIP_COUNT = 2;
