@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, useWindowDimensions, type TextProps } from 'react-native';
 
 import { colors, fontScaleLimits, textStyles, type TextVariant } from '@/shared/theme';
 
-export type TypographyProps = Omit<TextProps, 'maxFontSizeMultiplier'> & {
+export type TypographyProps = Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> & {
   variant?: TextVariant;
   color?: string;
   align?: 'left' | 'center' | 'right';
@@ -19,10 +19,15 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps): ReactElement {
+  // On Android `maxFontSizeMultiplier` limits `fontSize` but not `lineHeight`, so above the limit both are set here.
+  const isScaleLimited = useWindowDimensions().fontScale > maxFontScale;
+  const { fontSize, lineHeight } = textStyles[variant];
+  const limitedSize = { fontSize: fontSize * maxFontScale, lineHeight: lineHeight * maxFontScale };
+
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
-      style={[textStyles[variant], { color, textAlign: align }, style]}
+      allowFontScaling={!isScaleLimited}
+      style={[textStyles[variant], isScaleLimited && limitedSize, { color, textAlign: align }, style]}
       {...textProps}
     />
   );
