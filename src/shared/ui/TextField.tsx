@@ -1,16 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fontScaleLimits, radii, space, textStyles, toneColors } from '@/shared/theme';
+import { colors, fontScaleLimits, MOTION_DURATION_MS, radii, space, textStyles, toneColors } from '@/shared/theme';
 
 import { Typography } from './Typography';
 import { useAnnouncement } from './use-announcement';
 
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & { label: string; error?: string | null };
 
-export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ label, error, autoFocus, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   useAnnouncement(error);
+
+  // The native `autoFocus` ignores `selectTextOnFocus` on iOS. On Android it runs while a Modal's window is not yet
+  // focusable, so no keyboard opens.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
@@ -18,6 +27,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         {label}
       </Typography>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         maxFontSizeMultiplier={fontScaleLimits.reading}
         placeholderTextColor={colors.textSecondary}

@@ -49,6 +49,8 @@ export function CompareDetails({ outcomes, editorProps, hasTwoColumns, children 
       testID="compare-details"
       tabIndex={0}
       persistentScrollbar
+      // The editor's sheets are React descendants, so this view would capture their first tap while the keyboard is up.
+      keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={[styles.content, hasTwoColumns && styles.twoColumns]}
     >

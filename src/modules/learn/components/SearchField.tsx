@@ -24,6 +24,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
+        disableFullscreenUI
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={fontScaleLimits.reading}

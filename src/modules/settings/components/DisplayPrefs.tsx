@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { SWEEP_DURATIONS_S } from '@/modules/simulator';
 import { colors } from '@/shared/theme';
@@ -53,8 +53,14 @@ export function DisplayPrefs({ prefs, onChange }: DisplayPrefsProps): ReactEleme
           onValueChange={(keepAwake) => onChange({ keepAwake })}
           trackColor={{ false: colors.controlOutline, true: colors.accentBar }}
           thumbColor={colors.card}
+          style={styles.switch}
         />
       </IconRow>
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS a Switch defaults to `alignSelf: 'flex-start'`.
+  switch: { alignSelf: 'center' },
+});
