@@ -30,7 +30,13 @@ export function ModalSurface({ isOpen, placement, onClose, children }: ModalSurf
   const safeArea = { marginTop: insets.top + space.md, marginLeft: insets.left, marginRight: insets.right };
 
   return (
-    <View aria-hidden={!isOpen} onAccessibilityEscape={onClose} style={[styles.root, !isOpen && styles.inert]}>
+    // `onAccessibilityEscape` does not stop a view from being flattened, which would discard the handler.
+    <View
+      collapsable={false}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[styles.root, !isOpen && styles.inert]}
+    >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
         <Pressable testID="modal-scrim" accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </Animated.View>

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { PanelTabs } from './PanelTabs';
 
@@ -20,4 +21,12 @@ it('reports the value of a tapped tab', () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Waveforms' }));
 
   expect(onChange).toHaveBeenCalledWith('waveforms');
+});
+
+it('names the role in the accessibility value on iOS only', () => {
+  render(<PanelTabs options={OPTIONS} value="loops" onChange={jest.fn()} />);
+
+  const { accessibilityValue } = screen.getByRole('tab', { name: 'Loops' }).props;
+
+  expect(accessibilityValue.text).toBe(Platform.select({ ios: 'tab' }));
 });

@@ -28,7 +28,8 @@ export function RingHero({ fraction, ringText, title, detail, 'aria-label': labe
     <LinearGradient
       accessible
       role="group"
-      aria-label={label}
+      // The native gradient view ignores aria-label.
+      accessibilityLabel={label}
       colors={gradients.accent}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { Snackbar } from './Snackbar';
@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 it('announces its message to screen readers', () => {
   render(<Snackbar message="Preset saved" onDismiss={jest.fn()} />);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Preset saved');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Preset saved', { queue: true });
 });
 
 it('runs its action on a tap', () => {
@@ -33,4 +33,16 @@ it.each([
   act(() => jest.advanceTimersByTime(1));
 
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+it('extends the timeout of an action while a screen reader is enabled', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  const onDismiss = jest.fn();
+  await renderAsync(
+    <Snackbar message="Deleted" action={{ label: 'Undo', onPress: jest.fn() }} onDismiss={onDismiss} />,
+  );
+
+  act(() => jest.advanceTimersByTime(59_000));
+
+  expect(onDismiss).not.toHaveBeenCalled();
 });

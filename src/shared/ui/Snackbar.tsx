@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, fontScaleLimits, panelColors, radii, shadows, space } from '@/shared/theme';
@@ -12,6 +12,8 @@ import { useTransitionProgress } from './use-transition-progress';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
+/** A screen reader reaches the action only after the rows that precede it. */
+const SCREEN_READER_ACTION_TIMEOUT_MS = 60_000;
 
 type SnackbarProps = {
   message: string;
@@ -28,7 +30,14 @@ export function Snackbar({ message, action, onDismiss, placement = 'floating', s
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useAnnouncement(message);
 
-  const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+  const [actionTimeoutMs, setActionTimeoutMs] = useState(ACTION_TIMEOUT_MS);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then((isEnabled) => {
+      if (isEnabled) setActionTimeoutMs(SCREEN_READER_ACTION_TIMEOUT_MS);
+    });
+  }, []);
+
+  const timeoutMs = action ? actionTimeoutMs : MESSAGE_TIMEOUT_MS;
   const handleTimeout = useEffectEvent(onDismiss);
   useEffect(() => {
     const timer = setTimeout(() => handleTimeout(), timeoutMs);

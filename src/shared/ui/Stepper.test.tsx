@@ -10,7 +10,12 @@ jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
 function RateStepper() {
   const [rateBpm, setRateBpm] = useState(10);
   return (
-    <Stepper label="rate" canIncrease={rateBpm < 15} onStep={(direction) => setRateBpm(rateBpm + direction)}>
+    <Stepper
+      label="rate"
+      valueText={`${rateBpm} /min`}
+      canIncrease={rateBpm < 15}
+      onStep={(direction) => setRateBpm(rateBpm + direction)}
+    >
       <Text>{rateBpm}</Text>
     </Stepper>
   );
@@ -63,4 +68,10 @@ it('does not resume a hold that ended at the limit', () => {
   advanceRepeats(3);
 
   expect(screen.getByText('14')).toBeOnTheScreen();
+});
+
+it('exposes the new value on the pressed button', () => {
+  fireEvent.press(getButton('Increase rate'));
+
+  expect(getButton('Increase rate')).toHaveAccessibilityValue({ text: '11 /min' });
 });

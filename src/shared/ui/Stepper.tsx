@@ -10,6 +10,8 @@ export type StepDirection = -1 | 1;
 type StepperProps = {
   /** Completes the buttons' labels, "Decrease …" and "Increase …". */
   label: string;
+  /** The buttons' accessibility value, which screen readers speak after each step. */
+  valueText: string;
   /** Called once for a tap, and repeatedly while a button is held. */
   onStep: (direction: StepDirection) => void;
   canDecrease?: boolean;
@@ -21,6 +23,7 @@ type StepperProps = {
 
 export function Stepper({
   label,
+  valueText,
   onStep,
   canDecrease = true,
   canIncrease = true,
@@ -29,9 +32,21 @@ export function Stepper({
 }: StepperProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
-      <StepperButton icon="minus" label={`Decrease ${label}`} disabled={!canDecrease} onStep={() => onStep(-1)} />
+      <StepperButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        valueText={valueText}
+        disabled={!canDecrease}
+        onStep={() => onStep(-1)}
+      />
       <View style={styles.content}>{children}</View>
-      <StepperButton icon="plus" label={`Increase ${label}`} disabled={!canIncrease} onStep={() => onStep(1)} />
+      <StepperButton
+        icon="plus"
+        label={`Increase ${label}`}
+        valueText={valueText}
+        disabled={!canIncrease}
+        onStep={() => onStep(1)}
+      />
     </View>
   );
 }

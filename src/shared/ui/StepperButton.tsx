@@ -10,9 +10,15 @@ import { Touchable } from './Touchable';
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 120;
 
-type StepperButtonProps = { icon: 'minus' | 'plus'; label: string; disabled: boolean; onStep: () => void };
+type StepperButtonProps = {
+  icon: 'minus' | 'plus';
+  label: string;
+  valueText: string;
+  disabled: boolean;
+  onStep: () => void;
+};
 
-export function StepperButton({ icon, label, disabled, onStep }: StepperButtonProps): ReactElement {
+export function StepperButton({ icon, label, valueText, disabled, onStep }: StepperButtonProps): ReactElement {
   const [isRepeating, setIsRepeating] = useState(false);
   // A button that becomes disabled during a press may not report the release.
   if (disabled && isRepeating) setIsRepeating(false);
@@ -37,6 +43,7 @@ export function StepperButton({ icon, label, disabled, onStep }: StepperButtonPr
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: valueText }}
       disabled={disabled}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={applyStep}

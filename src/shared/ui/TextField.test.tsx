@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 import { TextField } from './TextField';
 
@@ -8,5 +8,15 @@ it('shows and announces the error of a labelled input', () => {
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('ARDS');
   expect(screen.getByRole('alert')).toHaveTextContent('Name is too long');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Name is too long');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Name is too long', {
+    queue: true,
+  });
+});
+
+it('implements autoFocus with a deferred focus command', async () => {
+  render(<TextField label="Name" autoFocus />);
+
+  expect(screen.getByLabelText('Name')).not.toHaveProp('autoFocus');
+  expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
 });

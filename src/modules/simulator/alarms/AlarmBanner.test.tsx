@@ -46,12 +46,15 @@ it('counts the silence down in simulated time', async () => {
 
 it('announces each alarm once', async () => {
   const { session, advanceSeconds } = await renderBanner('ards');
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
 
   act(() => void session.applySettings({ tidalVolumeMl: 700 }));
   for (let elapsedS = 0; elapsedS < 30; elapsedS += 1) advanceSeconds(1);
 
-  expect(announce.mock.calls).toEqual([['Alarm: High pressure'], ['Alarm: High VT']]);
+  expect(announce.mock.calls).toEqual([
+    ['Alarm: High pressure', { priority: 'high' }],
+    ['Alarm: High VT', { priority: 'high' }],
+  ]);
 });
 
 it.each([

@@ -53,12 +53,13 @@ export function AlarmLimitRow({ limitKey }: { limitKey: AlarmLimitKey }): ReactE
       </View>
       <Stepper
         label={`${name} limit`}
+        valueText={appendUnit(valueText, unit)}
         onStep={stepLimit}
         canDecrease={value > min}
         canIncrease={value < max}
         style={styles.stepper}
       >
-        <View accessible role="status" aria-live="polite" aria-label={`${name} limit ${appendUnit(valueText, unit)}`}>
+        <View accessible role="group" aria-label={`${name} limit ${appendUnit(valueText, unit)}`}>
           <FittedText variant="settingValue" align="center">
             {valueText}
           </FittedText>

@@ -10,7 +10,10 @@ function announceNewAlarms({ snapshot }: SessionState, { snapshot: previousSnaps
   const newAlarmNames = snapshot.activeAlarms
     .filter(({ type }) => !previousSnapshot.activeAlarms.some((previousAlarm) => previousAlarm.type === type))
     .map(({ type }) => ALARM_NAMES[type]);
-  if (newAlarmNames.length > 0) AccessibilityInfo.announceForAccessibility(`Alarm: ${newAlarmNames.join(', ')}`);
+  if (newAlarmNames.length === 0) return;
+
+  // At a lower priority, VoiceOver interrupts the alarm to speak the value of the setting being adjusted.
+  AccessibilityInfo.announceForAccessibilityWithOptions(`Alarm: ${newAlarmNames.join(', ')}`, { priority: 'high' });
 }
 
 /** Announces each alarm once, when it is raised, and not when its value changes. */

@@ -45,7 +45,13 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
   }
 
   return (
-    <Stepper label={name} onStep={stepValue} canDecrease={value > range.min} canIncrease={value < range.max}>
+    <Stepper
+      label={name}
+      valueText={valueText}
+      onStep={stepValue}
+      canDecrease={value > range.min}
+      canIncrease={value < range.max}
+    >
       <View style={[styles.caption, errorMessage !== null && styles.errorCaption]}>
         {errorMessage === null ? (
           <>
@@ -88,8 +94,9 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
 }
 
 const styles = StyleSheet.create({
-  caption: { minHeight: 32, justifyContent: 'center', gap: 1, borderRadius: space.sm },
-  errorCaption: { paddingHorizontal: space.xs, backgroundColor: toneColors.error.fill },
+  caption: { minHeight: 32, justifyContent: 'center', gap: 1 },
+  // When a flattened view gains a background, Android creates it with only the props that changed.
+  errorCaption: { paddingHorizontal: space.xs, borderRadius: space.sm, backgroundColor: toneColors.error.fill },
   // The touch target is taller than the thumb, and overlaps the caption and the card's padding.
   slider: { marginTop: -8, marginBottom: -10 },
 });

@@ -52,8 +52,7 @@ export function SettingSlider({
       // role="slider" does not set the trait that VoiceOver needs for its adjustment gesture.
       accessibilityRole="adjustable"
       aria-label={label}
-      aria-valuemin={FIRST_POSITION}
-      aria-valuemax={convertToPosition(range.max)}
+      // No minimum or maximum: TalkBack would add the thumb's position as a percentage, which passes for an FiO₂.
       aria-valuenow={convertToPosition(value)}
       aria-valuetext={valueText}
       accessibilityActions={ADJUSTMENT_ACTIONS}
