@@ -85,6 +85,10 @@ describe('the Jest setup', () => {
     );
   });
 
+  it('fails a Reanimated hook whose callback is not a worklet', () => {
+    expect(() => renderHook(() => useDerivedValue(Date.now))).toThrow('is not a worklet');
+  });
+
   it('fails a gesture callback that calls a non-worklet', () => {
     const { handlers } = Gesture.Pan().onUpdate((event) => doubleOnJsThread(event.x));
 

@@ -10,6 +10,9 @@ interface Worklet extends AnyFunction {
   __initData: { code: string; location: string };
 }
 
+/** The Babel plugin's name for each worklet that has been called in isolation. */
+export const calledWorkletNames = new Set<string>();
+
 const originalsByStub = new WeakMap<AnyFunction, AnyFunction>();
 
 function isWorklet(value: unknown): value is Worklet {
@@ -57,5 +60,11 @@ function cloneProperties(source: object, namePrefix = '') {
 export function isolateWorklet<Callback extends AnyFunction>(worklet: Callback): Callback {
   if (!isWorklet(worklet)) throw new Error(`Function ${worklet.name} is not a worklet`);
   const evaluatedFunction = runInNewContext(`(${worklet.__initData.code})`, { console, performance });
-  return Object.assign(evaluatedFunction.bind({ __closure: cloneProperties(worklet.__closure) }), worklet);
+  const receiver = { __closure: cloneProperties(worklet.__closure) };
+
+  function callWorklet(...args: unknown[]) {
+    calledWorkletNames.add(evaluatedFunction.name);
+    return evaluatedFunction.apply(receiver, args);
+  }
+  return Object.assign(callWorklet, worklet);
 }

@@ -16,7 +16,9 @@ const WORKLET_CONSUMER_NAMES = [
 const copiesByWorklet = new WeakMap();
 
 function isolateArgument(argument) {
-  if (!isAppWorklet(argument)) return argument;
+  // `isolateWorklet` rejects a function that Babel did not workletise, which Jest alone would run.
+  const isLibraryWorklet = argument?.__initData !== undefined && !isAppWorklet(argument);
+  if (typeof argument !== 'function' || isLibraryWorklet) return argument;
   if (!copiesByWorklet.has(argument)) copiesByWorklet.set(argument, isolateWorklet(argument));
   return copiesByWorklet.get(argument);
 }
