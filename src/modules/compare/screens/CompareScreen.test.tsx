@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { getPatient } from '@/content/patients';
 import { createScenario } from '@/engine';
 import { layOutCharts } from '@test/lay-out-charts';
 import { createPreset } from '@test/record-factories';
 import { renderWithSession } from '@test/render-session';
+import { setWindowSize } from '@test/ui-actions';
 
 import { CompareScreen } from './CompareScreen';
 
@@ -24,7 +24,7 @@ async function pressControl(name) {
   await finishSlices();
 }
 
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+beforeAll(() => setWindowSize(390, 844));
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -1,27 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createLinkScenario, getTopic } from '@/content/topics';
-import { createSimulatorSession, SessionProvider } from '@/modules/simulator';
-import { renderWithProviders } from '@test/render';
+import { getTopic } from '@/content/topics';
+import { renderWithSession } from '@test/render-session';
+import { pressButton } from '@test/ui-actions';
 
 import { ArticleScreen } from './ArticleScreen';
 
-const session = createSimulatorSession(createLinkScenario(getTopic('vcv')));
-
 async function renderArticle(params) {
   const navigation = { popTo: jest.fn(), push: jest.fn() };
-  await renderWithProviders(
-    <SessionProvider session={session}>
-      <ArticleScreen navigation={navigation} route={{ params }} />
-    </SessionProvider>,
-  );
-  return navigation;
+  const { session } = await renderWithSession(<ArticleScreen navigation={navigation} route={{ params }} />);
+  return { navigation, session };
 }
 
 async function openInSimulator(topicId) {
-  const navigation = await renderArticle({ topicId });
-  fireEvent.press(screen.getByRole('button', { name: 'Open in simulator' }));
-  return navigation;
+  const result = await renderArticle({ topicId });
+  pressButton('Open in simulator');
+  return result;
 }
 
 it.each(['vcv', 'asynchrony'].map(getTopic))('shows every diagram of $id with its alternative text', async (topic) => {
@@ -33,7 +27,7 @@ it.each(['vcv', 'asynchrony'].map(getTopic))('shows every diagram of $id with it
 });
 
 it('loads the linked patient and mode, and shows the Simulator tab', async () => {
-  const navigation = await openInSimulator('psv');
+  const { navigation, session } = await openInSimulator('psv');
 
   expect(session.getState().snapshot.scenario).toMatchObject({
     patient: { id: 'healthy-spontaneous' },
@@ -43,17 +37,21 @@ it('loads the linked patient and mode, and shows the Simulator tab', async () =>
 });
 
 it.each([
-  ['capnogram', { view: 'bedside' }],
-  ['flow-volume-loop', { view: 'ventilator', panelTab: 'loops' }],
-  ['vcv', { view: 'ventilator', panelTab: 'waveforms' }],
-])('opens %s in its view', async (topicId, expected) => {
-  await openInSimulator(topicId);
+  ['capnogram', 'ventilator', { view: 'bedside' }],
+  ['flow-volume-loop', 'bedside', { view: 'ventilator', panelTab: 'loops' }],
+  ['vcv', 'bedside', { view: 'ventilator', panelTab: 'waveforms' }],
+])('opens %s in its own view, from the %s view', async (topicId, previousView, expected) => {
+  const { session } = await renderArticle({ topicId });
+  session.setView(previousView);
+  session.setPanelTab('trends');
+
+  pressButton('Open in simulator');
 
   expect(session.getState()).toMatchObject(expected);
 });
 
 it('applies the alarm limits and the complication of the link', async () => {
-  await openInSimulator('high-pressure-alarm');
+  const { session } = await openInSimulator('high-pressure-alarm');
 
   expect(session.getState().snapshot).toMatchObject({
     scenario: { alarmLimits: { highPressureCmH2O: 30 } },
@@ -68,9 +66,9 @@ it('hides "Open in simulator" in a tutorial', async () => {
 });
 
 it('passes isFromTutorial on to a related topic', async () => {
-  const navigation = await renderArticle({ topicId: 'psv', isFromTutorial: true });
+  const { navigation } = await renderArticle({ topicId: 'psv', isFromTutorial: true });
 
-  fireEvent.press(screen.getByRole('button', { name: /^Apnoea alarm/ }));
+  pressButton(/^Apnoea alarm/);
 
   expect(navigation.push).toHaveBeenCalledWith('Article', { topicId: 'apnoea-alarm', isFromTutorial: true });
 });

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createLinkScenario, getTopic } from '@/content/topics';
-import { createSimulatorSession, SessionProvider } from '@/modules/simulator';
-import { renderWithProviders } from '@test/render';
+import { getTopic } from '@/content/topics';
+import { renderWithSession } from '@test/render-session';
+import { pressButton } from '@test/ui-actions';
 
 import { loadTopicLink } from '../topic-link';
 import { LearnScreen } from './LearnScreen';
@@ -10,18 +10,8 @@ import { LearnScreen } from './LearnScreen';
 const LINKED_TOPIC = getTopic('psv');
 const FIRST_ACTION = LINKED_TOPIC.trySteps[0].action;
 
-async function renderLearn() {
-  const session = createSimulatorSession(createLinkScenario(getTopic('vcv')));
-  const { navigationRef } = await renderWithProviders(
-    <SessionProvider session={session}>
-      <LearnScreen />
-    </SessionProvider>,
-  );
-  return { session, navigationRef };
-}
-
 async function renderWithLinkedTopic() {
-  const { session } = await renderLearn();
+  const { session } = await renderWithSession(<LearnScreen />);
   await act(async () => loadTopicLink(session, LINKED_TOPIC));
   return session;
 }
@@ -31,19 +21,19 @@ function enterQuery(query) {
 }
 
 it('opens the article of a search result', async () => {
-  const { navigationRef } = await renderLearn();
+  const { navigationRef } = await renderWithSession(<LearnScreen />);
 
   enterQuery('apnea');
-  fireEvent.press(screen.getByRole('button', { name: /^Apnoea alarm/ }));
+  pressButton(/^Apnoea alarm/);
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Article', params: { topicId: 'apnoea-alarm' } });
 });
 
 it('returns from no results to the groups', async () => {
-  await renderLearn();
+  await renderWithSession(<LearnScreen />);
   enterQuery('xylophone');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show all topics' }));
+  pressButton('Show all topics');
 
   expect(screen.getByRole('heading', { name: 'Modes' })).toBeOnTheScreen();
 });
@@ -65,7 +55,7 @@ it('removes the steps when the patient is reset', async () => {
 it('removes the steps on request', async () => {
   await renderWithLinkedTopic();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Hide these steps' }));
+  pressButton('Hide these steps');
 
   expect(screen.queryByText(FIRST_ACTION)).toBeNull();
 });

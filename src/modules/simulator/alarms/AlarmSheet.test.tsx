@@ -4,6 +4,7 @@ import { ALARM_TOPIC_IDS } from '@/content/topics';
 import { DEFAULT_ALARM_LIMITS } from '@/engine';
 import { createSession } from '@test/create-session';
 import { renderWithSession } from '@test/render-session';
+import { pressButton } from '@test/ui-actions';
 
 import { AlarmSheet } from './AlarmSheet';
 
@@ -13,10 +14,6 @@ async function renderSheet({ alarmLimits, prefs } = {}) {
   const { navigationRef } = await renderWithSession(<AlarmSheet />, { session, prefs });
   await screen.findByText('Limits');
   return { session, navigationRef, getLimits: () => session.getState().snapshot.scenario.alarmLimits };
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('lists each alarm with its value and limit', async () => {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AppState, Dimensions, Text } from 'react-native';
+import { AppState, Text } from 'react-native';
 
 import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithSession } from '@test/render-session';
+import { pressButton, setWindowSize } from '@test/ui-actions';
 
 import { ADVANCE_INTERVAL_MS } from '../session/controller';
 import { SimulatorWorkspace } from './SimulatorWorkspace';
@@ -31,10 +32,6 @@ jest.mock('expo-keep-awake', () => ({
     }, []),
 }));
 
-function setWindowSize(width, height) {
-  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
-}
-
 function setAppState(appState) {
   AppState.currentState = appState;
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
@@ -44,10 +41,6 @@ function measureTicksInOneSecond(session) {
   const startTick = session.getState().snapshot.tick;
   act(() => jest.advanceTimersByTime(1000));
   return session.getState().snapshot.tick - startTick;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function getTracesLayout() {

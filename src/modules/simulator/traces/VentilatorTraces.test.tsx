@@ -1,5 +1,5 @@
 import { Points } from '@shopify/react-native-skia';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,6 +7,7 @@ import { PLOT_RIGHT_MARGIN, VALUE_AXIS_WIDTH } from '@/shared/charts/plot';
 import { createSession } from '@test/create-session';
 import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithSession } from '@test/render-session';
+import { advanceSeconds, pressButton } from '@test/ui-actions';
 
 import { startController } from '../session/controller';
 import { VentilatorTraces } from './VentilatorTraces';
@@ -29,10 +30,6 @@ async function renderTraces(layout, options) {
     stopController = startController(session);
   });
   return { session, onRender };
-}
-
-function advanceSeconds(durationS) {
-  act(() => jest.advanceTimersByTime(durationS * 1000));
 }
 
 function readSweepFraction() {
@@ -111,12 +108,12 @@ describe('the loops', () => {
   it('hold the last breath as a reference until it is cleared', async () => {
     const { session } = await renderTraces('loops');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Hold as reference' }));
+    pressButton('Hold as reference');
     act(() => void session.applySettings({ tidalVolumeMl: 300 }));
     act(() => session.advanceTicks(1500));
     expect(Math.max(...session.getState().referenceLoop.volume)).toBeCloseTo(500, 0);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Clear reference' }));
+    pressButton('Clear reference');
     expect(session.getState().referenceLoop).toBeNull();
   });
 });

@@ -1,21 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Dimensions } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { getTutorial } from '@/content/tutorials';
 import { createFakeStore } from '@test/fake-store';
 import { renderApp, TEST_APP_VERSION } from '@test/render-app';
+import { advanceSeconds, pressText, setWindowSize } from '@test/ui-actions';
 
 const TUTORIAL = getTutorial('first-settings');
 const [FIRST_STEP] = TUTORIAL.steps;
-
-async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
-}
-
-function advanceSeconds(seconds) {
-  act(() => jest.advanceTimersByTime(seconds * 1000));
-}
 
 function queryPartialText(text) {
   return screen.queryByText(text, { exact: false });
@@ -54,7 +46,7 @@ async function skipEveryStep() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  setWindowSize(390, 844);
 });
 
 afterEach(() => jest.useRealTimers());
@@ -168,7 +160,7 @@ it('keeps the card collapsed after a rotation', async () => {
   await beginAttempt();
   await pressText('Step 1.');
 
-  act(() => Dimensions.set({ window: { width: 844, height: 390, scale: 2, fontScale: 1 } }));
+  setWindowSize(844, 390);
 
   expect(queryPartialText(FIRST_STEP.instruction)).toBeNull();
   expect(screen.getByText('Check')).toBeOnTheScreen();

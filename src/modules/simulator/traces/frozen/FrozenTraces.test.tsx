@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSession } from '@test/create-session';
 import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithSession } from '@test/render-session';
+import { pressButton } from '@test/ui-actions';
 
 import { VentilatorTraces } from '../VentilatorTraces';
 import { FINDING_TEXTS } from './breath-texts';
@@ -15,10 +16,6 @@ async function renderFrozen(session, { prefs, size } = {}) {
   const result = await renderWithSession(<VentilatorTraces layout="waveforms" />, { session, prefs });
   layOutCharts(size);
   return result;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('reads the time and every trace at the cursor', async () => {
