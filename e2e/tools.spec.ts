@@ -5,9 +5,9 @@ import { beginTutorial, pressButton } from './support/tutorials';
 const DIAGNOSES = [
   { sign: 'lying loose', treatment: 'Reconnect the circuit', name: 'Disconnection' },
   { sign: 'gurgles', treatment: 'Inflate the cuff', name: 'Cuff leak' },
-  { sign: 'will not pass', treatment: 'Suction the tube', name: 'Blocked tube' },
+  { sign: 'sticks part-way', treatment: 'Suction the tube', name: 'Blocked tube' },
   { sign: 'tight wheeze', treatment: 'Give a bronchodilator', name: 'Bronchospasm' },
-  { sign: 'Deeper than', treatment: 'Withdraw the tube', name: 'Endobronchial intubation' },
+  { sign: 'Deeper than', treatment: 'Withdraw tube to its mark', name: 'Endobronchial intubation' },
   { sign: 'distended', treatment: 'Decompress the chest', name: 'Tension pneumothorax' },
 ];
 
@@ -69,7 +69,7 @@ test('a named complication is examined, treated and debriefed', async ({ page })
 
   await pressButton(page, 'Examine & treat');
   await pressButton(page, 'Give a bronchodilator');
-  await expect(page.getByRole('dialog')).toContainText('There is no wheeze');
+  await expect(page.getByRole('dialog')).toContainText('Tight airways are not the problem');
   await pressButton(page, 'Suction the tube');
   await advanceTime(page, 20);
   expect(await readReadout(page, 'PIP')).toBe(19);

@@ -132,7 +132,7 @@ test('a drill on a small phone makes room for Tools, and a wrong treatment count
   await pressButton(page, 'Tools');
   await pressButton(page, 'Examine & treat');
   await pressButton(page, 'Give a bronchodilator');
-  await pressButton(page, 'Withdraw the tube');
+  await pressButton(page, 'Withdraw tube to its mark');
   await passStep(page, 5);
 
   await pressButton(page, 'Tools');

@@ -135,7 +135,7 @@ describe('complications', () => {
 
     await pressButton('Give a bronchodilator');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/There is no wheeze/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Tight airways are not the problem/);
     expect(session.getState()).toMatchObject({
       wrongTreatmentCount: 1,
       snapshot: { untreatedComplication: 'tubeObstruction' },

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { TICKS_PER_SECOND, type Simulation } from '@/engine';
+import type { Waveforms } from '@/shared/charts/waveform-scene';
 import { WaveformChart } from '@/shared/charts/WaveformChart';
 import { usePrefs } from '@/storage';
 
 import { useSessionState } from '../session/SessionProvider';
 import { EventSelector } from './EventSelector';
-import { buildMarkSets, listTrendEvents } from './trend-events';
+import { buildMarkSets, listTrendEvents, type TrendEvent } from './trend-events';
 import { buildTrendLanes, chooseWindowDurationS, formatDuration, summariseTrend } from './trend-lanes';
 import { useTrendRecording } from './use-trend-recording';
 
@@ -28,28 +29,43 @@ function useTrendCursor(lastIndex: number, lastTick: number): [number, (index: n
 /** Up to ten minutes of readouts, with a mark for each change. Fills its parent. */
 export function TrendsView(): ReactElement {
   const { co2Unit } = usePrefs();
-  const isFrozen = useSessionState((state) => state.isFrozen);
   const recording = useTrendRecording();
   const { points } = recording;
-  const durationS = chooseWindowDurationS(points.length);
-  const [cursorIndex, moveCursor] = useTrendCursor(durationS, points.at(-1)!.tick);
-
   const events = listTrendEvents(recording);
-  const ageText = cursorIndex === durationS ? 'Now' : `${formatDuration(durationS - cursorIndex)} ago`;
+
+  return (
+    <TrendChart
+      lanes={buildTrendLanes(points, buildMarkSets(events), co2Unit)}
+      timeAxis={{ startS: -chooseWindowDurationS(points.length), endS: 0, samplesPerSecond: 1 }}
+      summary={summariseTrend(points, co2Unit)}
+      events={events}
+      lastTick={points.at(-1)!.tick}
+    />
+  );
+}
+
+type TrendChartProps = Waveforms & { summary: string; events: readonly TrendEvent[]; lastTick: number };
+
+/** Holds the cursor below the component that builds the lanes, so that a drag does not redraw them. */
+function TrendChart({ lanes, timeAxis, summary, events, lastTick }: TrendChartProps): ReactElement {
+  const isFrozen = useSessionState((state) => state.isFrozen);
+  const lastIndex = -timeAxis.startS;
+  const [cursorIndex, moveCursor] = useTrendCursor(lastIndex, lastTick);
+  const ageText = cursorIndex === lastIndex ? 'Now' : `${formatDuration(lastIndex - cursorIndex)} ago`;
   const timeText = isFrozen ? `Frozen · ${ageText.toLowerCase()}` : ageText;
 
   return (
     <>
       <WaveformChart
-        lanes={buildTrendLanes(points, buildMarkSets(events), co2Unit)}
-        timeAxis={{ startS: -durationS, endS: 0, samplesPerSecond: 1 }}
-        summary={summariseTrend(points, co2Unit)}
+        lanes={lanes}
+        timeAxis={timeAxis}
+        summary={summary}
         cursor={{ index: cursorIndex, onChange: moveCursor, step: SCREEN_READER_STEP_S, timeText }}
       />
       <EventSelector
         events={events}
         cursorIndex={cursorIndex}
-        lastIndex={durationS}
+        lastIndex={lastIndex}
         timeText={timeText}
         onMoveCursor={moveCursor}
       />

@@ -32,7 +32,7 @@ export function BloodGasSheet(): ReactElement {
 
 function BloodGasReport({ gas }: { gas: BloodGas }): ReactElement {
   const { co2Unit } = usePrefs();
-  const patient = useSessionState(({ snapshot }) => snapshot.scenario.patient);
+  const scenario = useSessionState(({ snapshot }) => snapshot.scenario);
   const previousGas = useSessionState((state) => state.previousBloodGas);
   const previousAgeText = useSessionState(({ snapshot }) => previousGas && formatResultAge(previousGas.tick, snapshot));
   const previousRows = previousGas && buildBloodGasRows(previousGas, co2Unit);
@@ -45,7 +45,7 @@ function BloodGasReport({ gas }: { gas: BloodGas }): ReactElement {
 
   return (
     <>
-      <Notice tone="accent" {...interpretBloodGas(gas, patient, co2Unit)} />
+      <Notice tone="accent" {...interpretBloodGas(gas, scenario, co2Unit)} />
       {gas.isSettling && <Notice tone="warning" title="Not settled yet." message="These values may still change." />}
       <ValueTable title="Reference range" columns={columns} rows={rows} />
       <Typography variant="caption" color={colors.textSecondary}>

@@ -11,7 +11,11 @@ function createSimulation(patientId: string, settings: Partial<VentSettings> = {
 }
 
 function interpretPatient(patientId: string, settings: Partial<VentSettings>) {
-  return interpretBloodGas(sampleBloodGas(createSimulation(patientId, settings)), getPatient(patientId), 'mmHg');
+  return interpretBloodGas(
+    sampleBloodGas(createSimulation(patientId, settings)),
+    createScenario(getPatient(patientId)),
+    'mmHg',
+  );
 }
 
 it.each<[string, Partial<VentSettings>, RegExp]>([
@@ -29,7 +33,9 @@ it.each<[string, Partial<VentSettings>, RegExp]>([
 it('attributes the alkalosis of overventilated COPD to retained bicarbonate', () => {
   const gas = { ...NORMAL_GAS, ph: 7.48, hco3: 29 };
 
-  expect(interpretBloodGas(gas, getPatient('copd'), 'mmHg').message).toMatch(/below this patient’s usual level/);
+  expect(interpretBloodGas(gas, createScenario(getPatient('copd')), 'mmHg').message).toMatch(
+    /below this patient’s usual level/,
+  );
 });
 
 it.each([
@@ -38,7 +44,13 @@ it.each([
   [100, 60, 'PaO₂ is adequate, but low for the FiO₂.'],
   [120, 30, 'No hypoxaemia.'],
 ])('describes PaO2 %d on FiO2 %d', (pao2, fio2, expected) => {
-  expect(interpretBloodGas({ ...NORMAL_GAS, pao2, fio2 }, getPatient('ards'), 'mmHg').message).toBe(expected);
+  expect(interpretBloodGas({ ...NORMAL_GAS, pao2, fio2 }, createScenario(getPatient('ards')), 'mmHg').message).toBe(
+    expected,
+  );
+});
+
+it('says that the low saturation of COPD is on target', () => {
+  expect(interpretPatient('copd', {}).message).toMatch(/Saturation is on target/);
 });
 
 it('reports gas pressures, their ranges and the P/F ratio in kPa', () => {

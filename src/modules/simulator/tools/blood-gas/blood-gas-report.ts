@@ -1,9 +1,10 @@
-import type { MetricKey, PatientProfile } from '@/engine';
+import type { MetricKey, Scenario } from '@/engine';
 import {
   convertMetric,
   formatMetric,
   formatTeachingRange,
   getRangeStatus,
+  getTeachingRange,
   METRICS,
   roundMetric,
   type RangeStatus,
@@ -51,25 +52,28 @@ export function buildBloodGasRows(gas: BloodGas, co2Unit: Co2Unit): BloodGasRow[
   ];
 }
 
-function describeOxygenation(gas: BloodGas, co2Unit: Co2Unit): string {
+function describeOxygenation(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string {
   const isBelow = (value: number, min: number): boolean => getRangeStatus('pao2', value, { min }, co2Unit) === 'low';
-  const oxygenText = `${gas.fio2}% oxygen`;
-  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return `Hypoxaemia on ${oxygenText}.`;
-  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return `Low PaO₂ on ${oxygenText}.`;
+  const targetRange = getTeachingRange('spo2', scenario);
+  const isOnTarget = targetRange !== null && getRangeStatus('spo2', gas.spo2, targetRange, co2Unit) === 'inRange';
+  const context = `on ${gas.fio2}% oxygen.${isOnTarget ? ' Saturation is on target for this patient.' : ''}`;
+  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return `Hypoxaemia ${context}`;
+  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return `Low PaO₂ ${context}`;
   const isTransferImpaired = isBelow(computePfRatio(gas, co2Unit), MIN_PF_RATIO_MMHG);
   return isTransferImpaired ? 'PaO₂ is adequate, but low for the FiO₂.' : 'No hypoxaemia.';
 }
 
 export function interpretBloodGas(
   gas: BloodGas,
-  { bicarbonateMmolPerL }: PatientProfile,
+  scenario: Scenario,
   co2Unit: Co2Unit,
 ): { title: string; message: string } {
+  const { bicarbonateMmolPerL } = scenario.patient;
   const disorder = classifyAcidBase(gas, co2Unit);
   const isChronicRetainer = bicarbonateMmolPerL !== undefined && bicarbonateMmolPerL > REFERENCE_RANGES.hco3.max;
   const cause =
     isChronicRetainer && METABOLIC_ALKALOSES.includes(disorder)
       ? 'PaCO₂ is below this patient’s usual level, which exposes the bicarbonate that the kidneys have retained. '
       : '';
-  return { title: ACID_BASE_TEXTS[disorder], message: cause + describeOxygenation(gas, co2Unit) };
+  return { title: ACID_BASE_TEXTS[disorder], message: cause + describeOxygenation(gas, scenario, co2Unit) };
 }

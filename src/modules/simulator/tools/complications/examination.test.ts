@@ -35,7 +35,7 @@ it.each([
   ['copd', 'disconnection', 'breathSounds', /wheeze/],
   ['ards', 'disconnection', 'circuit', /loose/],
   ['ards', 'cuffLeak', 'tube', /gurgles/],
-  ['acute-asthma', 'tubeObstruction', 'tube', /catheter will not pass/],
+  ['acute-asthma', 'tubeObstruction', 'tube', /catheter sticks part-way/],
   ['healthy-passive', 'bronchospasm', 'breathSounds', /wheeze on both sides/],
   ['ards', 'bronchospasm', 'breathSounds', /crackles.*wheeze|wheeze.*crackles/],
   ['acute-asthma', 'bronchospasm', 'breathSounds', /^(?!.*as before).*new, tight wheeze/],
@@ -79,7 +79,7 @@ it.each(PATIENTS)('rejects a bronchodilator in words that agree with the examina
   const snapshot = createSimulation(patient.id, null).getState();
   const hasWheeze = examinePatient(snapshot).breathSounds.includes('wheeze');
 
-  expect(explainWrongTreatment('bronchodilator', snapshot).includes('no wheeze')).toBe(!hasWheeze);
+  expect(explainWrongTreatment('bronchodilator', snapshot).includes('wheeze')).toBe(hasWheeze);
 });
 
 it.each(TREATMENT_TYPES)('rejects %s in the same words whatever the cause', (treatment) => {

@@ -18,7 +18,7 @@ export const HOLD_STAGE_TEXTS: Record<HoldKind, Record<HoldStatus['stage'], Stat
   },
   expiratory: {
     waiting: { title: 'Waiting for expiration to end', detail: 'Both valves will close just before the next breath.' },
-    holding: { title: HOLDING_TITLE, detail: 'Flow has stopped. Trapped gas will lift the pressure above set PEEP.' },
+    holding: { title: HOLDING_TITLE, detail: 'Flow has stopped. Any trapped gas lifts the pressure above set PEEP.' },
   },
 };
 
