@@ -1,21 +1,44 @@
-import { loadSimulation, type Readouts, type Scenario } from '@/engine';
+import { settleSimulation, type Readouts, type Scenario } from '@/engine';
 
 /** Covers the alternation of mandatory and supported breaths at SIMV's lowest rate. */
 const SAMPLED_DURATION_S = 15;
 
-const forecastsByScenario = new WeakMap<Scenario, readonly Readouts[]>();
+/** `readouts` is empty until `steps` is exhausted. */
+type Forecast = Readonly<{ steps: Iterator<void, void>; readouts: readonly Readouts[] }>;
+
+const forecastsByScenario = new WeakMap<Scenario, Forecast>();
+
+function* collectReadouts(scenario: Scenario, output: Readouts[]): Generator<void, void> {
+  const simulation = yield* settleSimulation(scenario);
+  for (let elapsedS = 0; elapsedS < SAMPLED_DURATION_S; elapsedS += 1) {
+    simulation.advanceSeconds(1);
+    yield;
+  }
+  output.push(...simulation.getState().trend.map(({ readouts }) => readouts));
+}
+
+function getOrCreateForecast(scenario: Scenario): Forecast {
+  const cachedForecast = forecastsByScenario.get(scenario);
+  if (cachedForecast !== undefined) return cachedForecast;
+
+  const readouts: Readouts[] = [];
+  const forecast = { steps: collectReadouts(scenario, readouts), readouts };
+  forecastsByScenario.set(scenario, forecast);
+  return forecast;
+}
+
+/** The work that `forecastReadouts(scenario)` has left, one simulated second a step, for a caller to run in advance. */
+export function getForecastSteps(scenario: Scenario): Iterator<void, void> {
+  return getOrCreateForecast(scenario).steps;
+}
 
 /**
  * The readouts, one a second, once `scenario` is at steady state without a complication. A trend cannot predict them:
  * after a change of support or a bronchodilator, a value may first move away from where it settles.
  */
 export function forecastReadouts(scenario: Scenario): readonly Readouts[] {
-  const cachedForecast = forecastsByScenario.get(scenario);
-  if (cachedForecast !== undefined) return cachedForecast;
-
-  const simulation = loadSimulation(scenario);
-  simulation.advanceSeconds(SAMPLED_DURATION_S);
-  const forecast = simulation.getState().trend.map(({ readouts }) => readouts);
-  forecastsByScenario.set(scenario, forecast);
-  return forecast;
+  const { steps, readouts } = getOrCreateForecast(scenario);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return readouts;
 }

@@ -2,7 +2,7 @@ import { getTutorial } from '@/content/tutorials';
 import { getTreatment } from '@/engine';
 import { StorageFull } from '@/storage';
 
-import { isClockRunning } from '../rules';
+import { getForecastSteps, isClockRunning } from '../rules';
 import { startTutorialSession } from './tutorial-session';
 
 function startSession(tutorialId, saveAttempt = jest.fn().mockResolvedValue(undefined)) {
@@ -27,6 +27,8 @@ function startBronchospasmStep() {
   session.continueRun();
   return session;
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 it('saves one attempt at the start and after each step, completed from the last feedback on', () => {
   const { session, saveAttempt } = startSession('pressure-control');
@@ -108,4 +110,15 @@ it('expands a collapsed card for the next step', () => {
   session.continueRun();
 
   expect(session.getState().cardText).toBe('instruction');
+});
+
+it('computes the forecast for new settings before their first breath ends', () => {
+  const { simulator } = startSession('first-settings').session;
+  simulator.applySettings({ tidalVolumeMl: 450 });
+  const { scenario, currentBreathStartTick } = simulator.getState().snapshot;
+
+  while (simulator.getState().snapshot.currentBreathStartTick === currentBreathStartTick) simulator.advanceTicks(10);
+  jest.runAllTimers();
+
+  expect(getForecastSteps(scenario).next().done).toBe(true);
 });

@@ -22,6 +22,7 @@ import {
   type Observation,
   type TutorialRun,
 } from '../rules';
+import { prepareForecasts } from './prepare-forecasts';
 
 /** A solution's feedback and the next instruction both describe a patient who has already responded to it. */
 const SOLUTION_SETTLING_TICKS = convertSecondsToTicks(60);
@@ -110,6 +111,7 @@ export function startTutorialSession(
     if (state.wrongTreatmentCount > previousState.wrongTreatmentCount) applyTransition(recordWrongTreatment);
     applyTransition(updateRun);
   });
+  prepareForecasts(simulator);
   applyRunEffects(null, store.getState().run, simulator);
   saveProgress();
 
