@@ -5,8 +5,17 @@ import type { SessionState } from '../../session/session';
 import { useSession, useSessionState } from '../../session/SessionProvider';
 import { advanceDisplayTick, countPlayedTicks, TARGET_LAG_TICKS } from './display-clock';
 
+/** Most commands, such as each step of a slider, change the session without changing anything that is drawn. */
+function haveTracesChanged(state: SessionState, previousState: SessionState): boolean {
+  return (
+    state.snapshot.tick !== previousState.snapshot.tick ||
+    state.simulation !== previousState.simulation ||
+    state.referenceLoop !== previousState.referenceLoop
+  );
+}
+
 /**
- * Calls `draw` on every change of the session, without a render. `playedTicks` counts the ticks played since the chart
+ * Calls `draw` on every change of the traces, without a render. `playedTicks` counts the ticks played since the chart
  * appeared, up to the newest sample. Returns the same count, fractional, up to the sample on display in this frame.
  */
 export function useDisplayClock(draw: (state: SessionState, playedTicks: number) => void): SharedValue<number> {
@@ -27,6 +36,7 @@ export function useDisplayClock(draw: (state: SessionState, playedTicks: number)
   useLayoutEffect(() => {
     draw(session.getState(), playedTicksRef.current);
     return session.subscribe((state, previousState) => {
+      if (!haveTracesChanged(state, previousState)) return;
       playedTicksRef.current += countPlayedTicks(previousState.snapshot.tick, state.snapshot.tick);
       draw(state, playedTicksRef.current);
       newestTick.set(playedTicksRef.current);
