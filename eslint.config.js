@@ -53,6 +53,10 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'no-restricted-imports': [
+        'error',
+        { name: 'zod', message: "Import 'zod/v3': Metro bundles all of Zod 4, which adds 0.6 MB of bytecode." },
+      ],
     },
   },
   {
@@ -82,7 +86,7 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|@/|zod$)', message: 'The engine is plain TypeScript: zod is its only library.' },
+            { regex: '^(?!\\.|@/|zod/v3$)', message: 'The engine is plain TypeScript: zod is its only library.' },
           ],
         },
       ],

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { casesSchema, runCase, type SimulationCase } from './simulate/cases';
 
@@ -10,13 +10,20 @@ function exitWithError(message: string): never {
   process.exit(1);
 }
 
+function formatIssue({ path, message }: z.ZodIssue): string {
+  const fieldPath = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${key}`)).join('');
+  return `\n  cases${fieldPath}: ${message}`;
+}
+
 function readCases(filePath: string): SimulationCase[] {
   try {
     // npm runs scripts in the project root, and records the caller's directory in INIT_CWD.
     const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', filePath));
     return casesSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (error) {
-    return exitWithError(`${filePath}: ${error instanceof z.ZodError ? `\n${z.prettifyError(error)}` : String(error)}`);
+    return exitWithError(
+      `${filePath}: ${error instanceof z.ZodError ? error.issues.map(formatIssue).join('') : String(error)}`,
+    );
   }
 }
 

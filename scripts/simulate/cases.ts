@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getPatient, patientIdSchema } from '@/content/patients';
 import {
@@ -15,6 +15,11 @@ import {
 } from '@/engine';
 
 const MAX_DURATION_S = 24 * 60 * 60;
+
+// Quotes each key as it stands in the JSON file.
+z.setErrorMap((issue, { defaultError }) => ({
+  message: issue.code === 'unrecognized_keys' ? `Unrecognized keys: ${JSON.stringify(issue.keys)}` : defaultError,
+}));
 
 const caseSchema = z
   .strictObject({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Each field falls back to its own default, so one invalid value resets no other. */
 export const appPrefsSchema = z.object({

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getPatient, patientIdSchema } from '@/content/patients';
 import { alarmLimitsSchema, validateAlarmLimits, validateSettings, ventSettingsSchema } from '@/engine';
 
 /** UTC, as returned by `Date.prototype.toISOString`, so text order is time order. */
-const timestampSchema = z.iso.datetime();
+const timestampSchema = z.string().datetime();
 
 export const presetSchema = z
   .object({
@@ -26,7 +26,7 @@ export const attemptSchema = z.object({
   startedAt: timestampSchema,
   finishedAt: timestampSchema.optional(),
   /** Points for each finished step, in step order. Shorter than the tutorial until the attempt is completed. */
-  stepScores: z.array(z.number().nonnegative()),
+  stepScores: z.array(z.number().finite().nonnegative()),
   totalScore: z.number().min(0).max(100),
   status: z.enum(['inProgress', 'completed', 'abandoned']),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { patientProfileSchema, type PatientProfile } from '@/engine';
 
@@ -8,7 +8,7 @@ export const PATIENTS: readonly PatientProfile[] = z.array(patientProfileSchema)
 
 export const DEFAULT_PATIENT_ID = 'healthy-passive';
 
-export const patientIdSchema = z.enum(PATIENTS.map((patient) => patient.id));
+export const patientIdSchema = z.enum(PATIENTS.map((patient) => patient.id) as [string, ...string[]]);
 
 export function getPatient(patientId: string): PatientProfile {
   const patient = PATIENTS.find(({ id }) => id === patientId);

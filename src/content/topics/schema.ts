@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { patientIdSchema } from '@/content/patients';
 import { alarmLimitsSchema, COMPLICATION_TYPES, VENT_MODES, ventSettingsSchema } from '@/engine';

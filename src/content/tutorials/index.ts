@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getPatient } from '@/content/patients';
 import { createScenario, type CompleteScenario, type VentMode } from '@/engine';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { patientIdSchema } from '@/content/patients';
 import { alarmLimitsSchema, COMPLICATION_TYPES, VENT_MODES, ventSettingsSchema, type MetricKey } from '@/engine';
@@ -79,7 +79,7 @@ export const tutorialSchema = z.strictObject({
   title: textSchema,
   objective: textSchema,
   caseSummary: textSchema,
-  estimatedMinutes: z.int().positive(),
+  estimatedMinutes: z.number().int().positive(),
   patientId: patientIdSchema,
   topicId: textSchema,
   startSettings: ventSettingsSchema,

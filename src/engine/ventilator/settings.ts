@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const VENT_MODES = ['VCV', 'PCV', 'PRVC', 'SIMV', 'PSV', 'APRV'] as const;
 
