@@ -3,13 +3,13 @@ import path from 'node:path';
 
 import initializeCanvasKit, { type Canvas, type CanvasKit } from 'canvaskit-wasm';
 
-interface IconSpec {
+type IconSpec = {
   sizePx: number;
   /** Corner radius of the gradient tile, in grid units. Without it the background is transparent. */
   tileRadius?: number;
   /** Size of the mark relative to the full icon. Without it no mark is drawn. */
   markScale?: number;
-}
+};
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/images');
 

@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { createFakeStore } from '@test/fake-store';
 import { createAttempt } from '@test/record-factories';
-import { StoreProvider, useAttempts, usePrefs, useStore, useUpdatePrefs } from '.';
+import { StoreProvider, useAttempts, usePrefs, useStorage, useUpdatePrefs } from '.';
 
 async function renderStorageHook(useHook, store) {
   const { result } = renderHook(useHook, {
@@ -34,7 +34,7 @@ it('applies a preference before its write has finished', async () => {
 
 it('shows a write in every mounted list', async () => {
   const result = await renderStorageHook(
-    () => ({ store: useStore(), lists: [useAttempts(), useAttempts()] }),
+    () => ({ store: useStorage(), lists: [useAttempts(), useAttempts()] }),
     createFakeStore(),
   );
 

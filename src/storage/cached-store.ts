@@ -6,7 +6,7 @@ import { DEFAULT_PREFS, type AppPrefs } from './prefs';
 import type { Attempt, Preset } from './records';
 import type { Store } from './store';
 
-export interface CachedStore {
+export type CachedStore = {
   /** Writes through to the backing store and to the caches below. */
   store: Store;
   presetCache: ListCache<Preset>;
@@ -14,7 +14,7 @@ export interface CachedStore {
   prefsState: StoreApi<{ prefs: AppPrefs; isLoaded: boolean }>;
   /** Falls back to the defaults, in memory only, if the read fails. */
   loadPrefs(): Promise<void>;
-}
+};
 
 export function createCachedStore(backingStore: Store): CachedStore {
   const presetCache = createListCache(() => backingStore.listPresets());

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useStore as useSelector } from 'zustand';
+import { useStore } from 'zustand';
 
 import type { ListCache, ListState } from './list-cache';
 import type { AppPrefs } from './prefs';
@@ -7,23 +7,23 @@ import type { Attempt, Preset } from './records';
 import type { Store } from './store';
 import { useCachedStore } from './StoreProvider';
 
-export interface StoredList<Item> extends ListState<Item> {
+type StoredList<Item> = ListState<Item> & {
   /** Reads the list again after a failure. */
   retry(): void;
-}
+};
 
 /** A successful write through the returned store updates every mounted list. */
-export function useStore(): Store {
+export function useStorage(): Store {
   return useCachedStore().store;
 }
 
 export function usePrefs(): AppPrefs {
-  return useSelector(useCachedStore().prefsState, (state) => state.prefs);
+  return useStore(useCachedStore().prefsState, (state) => state.prefs);
 }
 
 /** The changes apply in memory at once, and stay applied until the app closes even if the returned promise rejects. */
 export function useUpdatePrefs(): (changes: Partial<AppPrefs>) => Promise<void> {
-  return useStore().setPrefs;
+  return useStorage().setPrefs;
 }
 
 export function usePresets(): StoredList<Preset> {
@@ -35,7 +35,7 @@ export function useAttempts(): StoredList<Attempt> {
 }
 
 function useStoredList<Item>({ state, loadItems }: ListCache<Item>): StoredList<Item> {
-  const listState = useSelector(state);
+  const listState = useStore(state);
   useEffect(() => loadItems(), [loadItems]);
   return { ...listState, retry: loadItems };
 }

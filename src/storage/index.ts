@@ -1,5 +1,5 @@
-export { useAttempts, usePrefs, usePresets, useStore, useUpdatePrefs, type StoredList } from './hooks';
-export { DEFAULT_PREFS, type AppPrefs, type Co2Unit, type SweepSpeed } from './prefs';
+export { useAttempts, usePrefs, usePresets, useStorage, useUpdatePrefs } from './hooks';
+export { type AppPrefs, type Co2Unit, type SweepSpeed } from './prefs';
 export type { Attempt, Preset } from './records';
 export type { Store } from './store';
 export { StoreProvider } from './StoreProvider';

@@ -1,18 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ListState<Item> {
+export type ListState<Item> = {
   /** Empty unless `status` is 'ready'. */
   items: Item[];
   status: 'loading' | 'ready' | 'failed';
-}
+};
 
-export interface ListCache<Item> {
+export type ListCache<Item> = {
   state: StoreApi<ListState<Item>>;
   /** Reads the list unless it is already cached or being read. */
   loadItems(): void;
   /** Mirrors a successful write in memory: rereading and validating thousands of rows would stall the live traces. */
   applyUpdate(updateItems: (items: Item[]) => Item[]): void;
-}
+};
 
 export function createListCache<Item>(readItems: () => Promise<Item[]>): ListCache<Item> {
   const state = createStore<ListState<Item>>(() => ({ items: [], status: 'loading' }));

@@ -1,6 +1,6 @@
-export interface Identified {
+export type Identified = {
   id: string;
-}
+};
 
 export function removeItem<Item extends Identified>(items: Item[], id: string): Item[] {
   return items.filter((item) => item.id !== id);

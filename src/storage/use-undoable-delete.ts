@@ -3,23 +3,23 @@ import { useState } from 'react';
 import { removeItem, type Identified } from './list-updates';
 import { describeDeleteError, describeWriteError } from './write-errors';
 
-interface UndoableDeleteOptions<Item> {
+type UndoableDeleteOptions<Item> = {
   deleteItem: (id: string) => Promise<void>;
   restoreItem: (item: Item) => Promise<void>;
   describeDeletion: (deletedCount: number) => string;
-}
+};
 
 /** The props of a Snackbar. */
-interface DeleteFeedback {
+type DeleteFeedback = {
   message: string;
   action?: { label: string; onPress: () => void };
   onDismiss: () => void;
-}
+};
 
-interface UndoableDelete<Item> {
+type UndoableDelete<Item> = {
   deleteWithUndo: (item: Item) => void;
   feedback: DeleteFeedback | null;
-}
+};
 
 type Failure<Item> = { message: string } & (
   { operation: 'delete'; item: Item } | { operation: 'restore'; items: Item[] }

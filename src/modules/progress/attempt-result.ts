@@ -5,11 +5,11 @@ import { isCompletedAttempt } from './progress-summary';
 
 const MIN_SUCCESS_SCORE = 80;
 
-interface AttemptResult {
+type AttemptResult = {
   badgeLabel: string;
   description: string;
   tone: Tone;
-}
+};
 
 /** The history is visible only with the runner closed, so an attempt that is still `inProgress` has been abandoned. */
 export function describeAttemptResult(attempt: Attempt): AttemptResult {

@@ -2,14 +2,14 @@ import type { Attempt } from '@/storage';
 
 const PERFECT_SCORE = 100;
 
-export interface ProgressSummary {
+export type ProgressSummary = {
   tutorialCount: number;
   completedTutorialCount: number;
   /** Rounded mean over the completed tutorials; null if there are none. */
   averageBestScore: number | null;
   attemptCount: number;
   perfectScoreCount: number;
-}
+};
 
 export function isCompletedAttempt(attempt: Attempt): boolean {
   return attempt.status === 'completed';

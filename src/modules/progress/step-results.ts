@@ -2,10 +2,10 @@ import type { Attempt } from '@/storage';
 
 import { isCompletedAttempt } from './progress-summary';
 
-export interface ScoredStep {
+export type ScoredStep = {
   title: string;
   maxPoints: number;
-}
+};
 
 export type StepOutcome = 'passed' | 'passedWithHint' | 'failed' | 'unfinished';
 

@@ -7,7 +7,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListCell } from '@/shared/ui/ListCell';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
 import { Snackbar } from '@/shared/ui/Snackbar';
-import { usePresets, useStore, useUndoableDelete } from '@/storage';
+import { usePresets, useStorage, useUndoableDelete } from '@/storage';
 
 import { PresetRow, type PresetActions } from './PresetRow';
 
@@ -17,7 +17,7 @@ type PresetListProps = Omit<PresetActions, 'onDelete'> & {
 };
 
 export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProps): ReactElement {
-  const store = useStore();
+  const store = useStorage();
   const { items: presets, status, retry } = usePresets();
   // Fixed at mount: FlashList would also scroll to an `initialScrollIndex` that arrives later.
   const [initialIndex] = useState(() => presets.findIndex((preset) => preset.id === initialPresetId));

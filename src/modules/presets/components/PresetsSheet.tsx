@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Scenario } from '@/engine';
 import { Sheet } from '@/shared/ui/Sheet';
-import { useStore, type Preset } from '@/storage';
+import { useStorage, type Preset } from '@/storage';
 
 import { getPresetScenario } from '../preset-scenario';
 import { PresetList } from './PresetList';
@@ -21,7 +21,7 @@ type PresetsSheetProps = {
 };
 
 export function PresetsSheet({ isOpen, onClose, onLoad }: PresetsSheetProps): ReactElement {
-  const store = useStore();
+  const store = useStorage();
   const { height: windowHeight } = useWindowDimensions();
   // Outlives the rename sheet, which unmounts the list, so that the list can return to this preset.
   const [renameTarget, setRenameTarget] = useState<Preset | null>(null);

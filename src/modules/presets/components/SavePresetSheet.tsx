@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Scenario } from '@/engine';
 import { Snackbar } from '@/shared/ui/Snackbar';
-import { useStore, type Preset } from '@/storage';
+import { useStorage, type Preset } from '@/storage';
 
 import { suggestPresetName } from '../preset-name';
 import { createPresetFromScenario } from '../preset-scenario';
@@ -13,7 +13,7 @@ type SavePresetSheetProps = { isOpen: boolean; onClose: () => void; scenario: Sc
 
 /** Keep it mounted in a view that fills the screen: after closing, it confirms the save at the bottom of that view. */
 export function SavePresetSheet({ isOpen, onClose, scenario }: SavePresetSheetProps): ReactElement {
-  const store = useStore();
+  const store = useStorage();
   const [savedPreset, setSavedPreset] = useState<Preset | null>(null);
 
   async function savePreset(name: string): Promise<void> {

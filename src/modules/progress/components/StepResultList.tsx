@@ -1,10 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, fontScaleLimits, space, toneColors, type Tone } from '@/shared/theme';
-import { Card } from '@/shared/ui/Card';
-import { Divider } from '@/shared/ui/Divider';
 import { Icon, type IconName } from '@/shared/ui/Icon';
+import { RowGroup } from '@/shared/ui/RowGroup';
 import { Typography } from '@/shared/ui/Typography';
 
 import { getStepOutcome, type ScoredStep, type StepOutcome } from '../step-results';
@@ -24,14 +23,11 @@ type StepResultListProps = {
 
 export function StepResultList({ steps, stepScores }: StepResultListProps): ReactElement {
   return (
-    <Card style={styles.list}>
+    <RowGroup>
       {steps.map((step, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <StepResultRow step={step} stepNumber={index + 1} points={stepScores[index]} />
-        </Fragment>
+        <StepResultRow key={index} step={step} stepNumber={index + 1} points={stepScores[index]} />
       ))}
-    </Card>
+    </RowGroup>
   );
 }
 
@@ -62,7 +58,6 @@ function StepResultRow({ step, stepNumber, points }: StepResultRowProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  list: { paddingVertical: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   text: { flex: 1, gap: 2 },
 });

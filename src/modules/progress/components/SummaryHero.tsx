@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@/shared/format';
 import { RingHero } from '@/shared/ui/RingHero';
 
 import type { ProgressSummary } from '../progress-summary';
@@ -13,7 +14,7 @@ export function SummaryHero({ summary }: { summary: ProgressSummary }): ReactEle
     <RingHero
       fraction={completedTutorialCount / tutorialCount}
       ringText={`${completedTutorialCount}/${tutorialCount}`}
-      title={`${completedTutorialCount} ${completedTutorialCount === 1 ? 'tutorial' : 'tutorials'} completed`}
+      title={`${formatCount(completedTutorialCount, 'tutorial')} completed`}
       detail={scoreText}
       aria-label={`${completedTutorialCount} of ${tutorialCount} tutorials completed. ${scoreText}`}
     />

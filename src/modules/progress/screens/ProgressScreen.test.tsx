@@ -4,6 +4,7 @@ import { TUTORIALS } from '@/content/tutorials';
 import { createFakeStore } from '@test/fake-store';
 import { createAttempt } from '@test/record-factories';
 import { renderWithProviders } from '@test/render';
+import { pressText } from '@test/ui-actions';
 
 import { ProgressScreen } from './ProgressScreen';
 
@@ -20,7 +21,6 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T20:00') }));
 
 const renderProgress = (...attempts) =>
   renderWithProviders(<ProgressScreen />, { store: createFakeStore({ attempts }) });
-const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 
 async function answerClearDialog(label) {
   await pressText('Clear all');

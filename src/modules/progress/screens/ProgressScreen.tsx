@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TUTORIALS } from '@/content/tutorials';
@@ -16,7 +17,7 @@ import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
 import { Snackbar } from '@/shared/ui/Snackbar';
 import { TabHeader } from '@/shared/ui/TabHeader';
-import { describeDeleteError, useAttempts, useStore, useUndoableDelete, type Attempt } from '@/storage';
+import { describeDeleteError, useAttempts, useStorage, useUndoableDelete, type Attempt } from '@/storage';
 
 import { AttemptRow } from '../components/AttemptRow';
 import { AttemptSheet } from '../components/AttemptSheet';
@@ -27,7 +28,7 @@ const [FIRST_TUTORIAL] = TUTORIALS;
 
 export function ProgressScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const store = useStore();
+  const store = useStorage();
   const now = useCurrentDate();
   const { items: attempts, status, retry } = useAttempts();
   const [selectedAttempt, setSelectedAttempt] = useState<Attempt | null>(null);
@@ -38,6 +39,9 @@ export function ProgressScreen(): ReactElement {
     restoreItem: store.saveAttempt,
     describeDeletion: (count) => (count === 1 ? 'Attempt deleted' : `${count} attempts deleted`),
   });
+
+  const listRef = useRef<FlashListRef<Attempt>>(null);
+  useScrollToTop(listRef);
 
   function startTutorial(tutorialId: string): void {
     setSelectedAttempt(null);
@@ -99,6 +103,7 @@ export function ProgressScreen(): ReactElement {
   return (
     <Screen header={<TabHeader />}>
       <FlashList
+        ref={listRef}
         data={attempts}
         keyExtractor={(attempt) => attempt.id}
         renderItem={({ item, index }) => (

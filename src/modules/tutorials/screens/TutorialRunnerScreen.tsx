@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useStore as useSelector } from 'zustand';
+import { useStore } from 'zustand';
 
 import { getTutorial } from '@/content/tutorials';
 import type { RootScreenProps } from '@/shared/routes';
-import { usePrefs, useStore } from '@/storage';
+import { usePrefs, useStorage } from '@/storage';
 
 import { AttemptSummary } from '../runner/AttemptSummary';
 import { AttemptWorkspace } from '../runner/AttemptWorkspace';
@@ -12,7 +12,7 @@ import { startTutorialSession, type TutorialSession } from '../runner/tutorial-s
 
 export function TutorialRunnerScreen({ route }: RootScreenProps<'TutorialRunner'>): ReactElement {
   const tutorial = getTutorial(route.params.tutorialId);
-  const store = useStore();
+  const store = useStorage();
   const { co2Unit } = usePrefs();
   const [session, setSession] = useState<TutorialSession | null>(null);
 
@@ -28,7 +28,7 @@ export function TutorialRunnerScreen({ route }: RootScreenProps<'TutorialRunner'
 }
 
 function AttemptView({ session, onRetry }: { session: TutorialSession; onRetry: () => void }): ReactElement {
-  const isFinished = useSelector(session, ({ run }) => run.phase === 'finished');
+  const isFinished = useStore(session, ({ run }) => run.phase === 'finished');
 
   return isFinished ? <AttemptSummary session={session} onRetry={onRetry} /> : <AttemptWorkspace session={session} />;
 }
