@@ -1,4 +1,5 @@
-const NO_BREAK_SPACE = '\u00a0';
+import { NO_BREAK_SPACE } from '@/shared/format';
+
 const WORD_JOINER = '\u2060';
 
 /** Keeps a range, and a number with its unit, on one line: a break after "6–" leaves "8 mL/kg" to be misread. */

@@ -1,6 +1,7 @@
 import { clamp, type NumericRange } from '@/engine';
 
 export const MISSING_VALUE_TEXT = '–';
+export const NO_BREAK_SPACE = '\u00A0';
 
 /** More decimal places than any step has, and fewer than floating-point residue needs. */
 const STEP_PRECISION = 6;

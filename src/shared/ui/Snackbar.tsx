@@ -20,12 +20,11 @@ type SnackbarProps = {
   action?: ButtonAction;
   /** Called on timeout; the caller then unmounts the Snackbar. A new `message` or `key` restarts the timeout. */
   onDismiss: () => void;
-  /** `floating` overlays the bottom of its parent, a screen or a sheet's fixed body. `inline` suits a footer. */
-  placement?: 'floating' | 'inline';
   style?: StyleProp<ViewStyle>;
 };
 
-export function Snackbar({ message, action, onDismiss, placement = 'floating', style }: SnackbarProps): ReactElement {
+/** Overlays the bottom of its parent: a screen, or a sheet's fixed body. */
+export function Snackbar({ message, action, onDismiss, style }: SnackbarProps): ReactElement {
   const progress = useTransitionProgress(true);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useAnnouncement(message);
@@ -45,9 +44,7 @@ export function Snackbar({ message, action, onDismiss, placement = 'floating', s
   }, [message, timeoutMs]);
 
   return (
-    <Animated.View
-      style={[styles.snackbar, placement === 'floating' && styles.floating, !action && styles.inert, style, fadeStyle]}
-    >
+    <Animated.View style={[styles.snackbar, !action && styles.inert, style, fadeStyle]}>
       <Typography
         role="status"
         variant="detailMedium"
@@ -64,6 +61,10 @@ export function Snackbar({ message, action, onDismiss, placement = 'floating', s
 
 const styles = StyleSheet.create({
   snackbar: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
@@ -71,8 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radii.control,
     backgroundColor: panelColors.selected,
+    boxShadow: shadows.floating,
   },
-  floating: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.md, boxShadow: shadows.floating },
   inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
 });

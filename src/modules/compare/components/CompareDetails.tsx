@@ -8,9 +8,10 @@ import { Notice } from '@/shared/ui/Notice';
 
 import type { Outcome } from '../outcome/outcome';
 import type { Pair } from '../sides';
-import { Footnotes, SummaryCard } from './Commentary';
+import { Footnotes } from './Footnotes';
 import { OutcomeTable, SettingsTable } from './OutcomeTable';
 import { SideEditor, type SideEditorProps } from './SideEditor';
+import { SummaryCard } from './SummaryCard';
 
 type CompareDetailsProps = {
   outcomes: Pair<Outcome> | null;

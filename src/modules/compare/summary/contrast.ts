@@ -5,6 +5,7 @@ import {
   formatNumber,
   getMetricPrecision,
   getMetricUnit,
+  NO_BREAK_SPACE,
   roundMetric,
   roundToPrecision,
 } from '@/shared/format';
@@ -28,8 +29,6 @@ const NOTABLE_DIFFERENCES: Record<ComparedMetric, number> = {
   spo2: 3,
   meanBp: 5,
 };
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export type SideOutcome = Outcome & { side: Side };
 

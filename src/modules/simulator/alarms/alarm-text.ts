@@ -7,11 +7,13 @@ import {
   formatMetricWithUnit,
   getMetricUnit,
   METRICS,
+  NO_BREAK_SPACE,
 } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
 /** With more alarms than this, the banner has room for their names only. */
 const MAX_ALARM_COUNT_WITH_VALUES = 3;
+const NO_BREAK_HYPHEN = '\u2011';
 
 /** A pressure can exceed its limit by less than the displayed precision, which reads ">40" and not "40". */
 function formatAlarmValue({ type, value, limit }: ActiveAlarm, co2Unit: Co2Unit): string {
@@ -32,7 +34,7 @@ export function formatAlarmSummary(alarms: readonly ActiveAlarm[], co2Unit: Co2U
 
 /** Substitutes non-breaking spaces and hyphens, so that `summary` wraps only after a separator. */
 export function preventBreaksWithinAlarms(summary: string): string {
-  return summary.replace(/([^·]) /g, '$1\u00A0').replace(/-/g, '\u2011');
+  return summary.replace(/([^·]) /g, `$1${NO_BREAK_SPACE}`).replace(/-/g, NO_BREAK_HYPHEN);
 }
 
 export function describeAlarm(alarm: ActiveAlarm, co2Unit: Co2Unit): string {

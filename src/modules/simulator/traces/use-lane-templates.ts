@@ -1,22 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import type { LaneChannel } from '@/shared/charts/channels';
-import type { Scale } from '@/shared/charts/scale';
 import { usePrefs } from '@/storage';
 
-import type { SessionState } from '../session/session';
 import { useSessionState } from '../session/SessionProvider';
 import { createLaneTemplate, type LaneTemplate } from './lane-templates';
 import { fitLaneScale } from './trace-scales';
-
-/** Runs `fitScales` on every advance, and renders only when a bound changes. */
-export function useScales(fitScales: (state: SessionState) => Scale[]): Scale[] {
-  const bounds = useSessionState(useShallow((state) => fitScales(state).flatMap(({ min, max }) => [min, max])));
-  return Array.from({ length: bounds.length / 2 }, (_, index) => ({
-    min: bounds[2 * index]!,
-    max: bounds[2 * index + 1]!,
-  }));
-}
+import { useScales } from './use-scales';
 
 /** The effort overlay and marks belong to the ventilator view. */
 export function useLaneTemplates(channels: readonly LaneChannel[]): LaneTemplate[] {

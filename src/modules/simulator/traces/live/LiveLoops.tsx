@@ -18,7 +18,7 @@ import { useShapePicture } from '@/shared/charts/use-shape-picture';
 import { panelColors, traceColors } from '@/shared/theme';
 
 import { fitLoopScale } from '../trace-scales';
-import { useScales } from '../use-lane-templates';
+import { useScales } from '../use-scales';
 import { MAX_LAG_TICKS } from './display-clock';
 import { buildLoopTails, readLiveBreaths, sliceVisibleTail, type LoopTails } from './live-loops';
 import { LiveSummary } from './LiveSummary';

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, space } from '@/shared/theme';
+import { space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { Typography } from '@/shared/ui/Typography';
 import { usePrefs } from '@/storage';
 
 import type { Outcome } from '../outcome/outcome';
 import type { Pair } from '../sides';
-import { listFootnotes } from '../summary/notes';
 import { summarizeComparison } from '../summary/summary';
 
-type OutcomesProps = { outcomes: Pair<Outcome> };
-
-export function SummaryCard({ outcomes }: OutcomesProps): ReactElement {
+export function SummaryCard({ outcomes }: { outcomes: Pair<Outcome> }): ReactElement {
   const { co2Unit } = usePrefs();
 
   return (
@@ -27,21 +24,6 @@ export function SummaryCard({ outcomes }: OutcomesProps): ReactElement {
   );
 }
 
-export function Footnotes({ outcomes }: OutcomesProps): ReactElement {
-  const { co2Unit } = usePrefs();
-
-  return (
-    <View style={styles.footnotes}>
-      {listFootnotes(outcomes, co2Unit).map((footnote) => (
-        <Typography key={footnote} variant="caption" color={colors.textSecondary}>
-          {footnote}
-        </Typography>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: space.md },
-  footnotes: { gap: 6, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });
