@@ -49,6 +49,12 @@ it('highlights a low MAP', async () => {
   expect(getReadout(/^MAP .*alert$/)).toHaveStyle({ backgroundColor: alarmColors.medium.fill });
 });
 
+it("does not highlight an infant's MAP that is low only for an adult", async () => {
+  await renderReadouts({ patientId: 'child-bronchiolitis', settings: { peepCmH2O: 16 } });
+
+  expect(getReadout(/^MAP (5\d|6[0-4]) mmHg$/)).toBeOnTheScreen();
+});
+
 it('marks Pplat as estimated in a breathing patient', async () => {
   await renderReadouts({ patientId: 'healthy-spontaneous' });
 

@@ -1,7 +1,16 @@
-import { LOW_MEAN_BP_MMHG, type AlarmPriority, type MetricKey, type SimState } from '@/engine';
-import { ALARM_METRICS, appendUnit, formatMetric, getMetricUnit, METRICS, MISSING_VALUE_TEXT } from '@/shared/format';
+import type { AlarmPriority, MetricKey, SimState } from '@/engine';
+import {
+  ALARM_METRICS,
+  appendUnit,
+  formatMetric,
+  getMetricUnit,
+  getRangeStatus,
+  getTeachingRange,
+  METRICS,
+  MISSING_VALUE_TEXT,
+} from '@/shared/format';
 import { alarmColors, panelColors } from '@/shared/theme';
-import { usePrefs } from '@/storage';
+import { usePrefs, type Co2Unit } from '@/storage';
 
 import { useSessionState } from '../session/SessionProvider';
 
@@ -21,8 +30,15 @@ export type ReadoutDisplay = {
   accessibilityLabel: string;
 };
 
-function getHighlight({ activeAlarms, readouts }: SimState, metric: MetricKey): AlarmPriority | null {
-  if (metric === 'meanBp') return Math.round(readouts.meanBp) < LOW_MEAN_BP_MMHG ? 'medium' : null;
+function getHighlight(
+  { activeAlarms, readouts, scenario }: SimState,
+  metric: MetricKey,
+  co2Unit: Co2Unit,
+): AlarmPriority | null {
+  if (metric === 'meanBp') {
+    const range = getTeachingRange(metric, scenario);
+    return range && getRangeStatus(metric, readouts.meanBp, range, co2Unit) === 'low' ? 'medium' : null;
+  }
   return activeAlarms.find(({ type }) => ALARM_METRICS[type] === metric)?.priority ?? null;
 }
 
@@ -30,7 +46,7 @@ function getHighlight({ activeAlarms, readouts }: SimState, metric: MetricKey): 
 export function useReadout(metric: MetricKey): ReadoutDisplay {
   const { co2Unit } = usePrefs();
   const text = useSessionState(({ snapshot }) => formatMetric(metric, snapshot.readouts[metric], co2Unit));
-  const highlight = useSessionState(({ snapshot }) => getHighlight(snapshot, metric));
+  const highlight = useSessionState(({ snapshot }) => getHighlight(snapshot, metric, co2Unit));
   const isEstimated = useSessionState(({ snapshot }) => metric === 'pplat' && snapshot.readouts.isPplatEstimated);
   const patient = useSessionState(({ snapshot }) => snapshot.scenario.patient);
 
