@@ -24,6 +24,15 @@ it('starts a tail where the current breath ends', () => {
   expect(buildLoopTails(state, plots)[1][0]).toEqual(shapes.at(-1).points.at(-1));
 });
 
+it('does not keep the breath that a disconnection interrupts', () => {
+  const session = createSession();
+  session.advanceTicks(100);
+  session.startComplication('disconnection');
+  session.advanceTicks(300);
+
+  expect(readLiveBreaths(session.getState())).toEqual([]);
+});
+
 it('has no breath to draw or hold after a disconnection longer than the sample buffer', () => {
   const session = createSession();
   session.startComplication('disconnection');

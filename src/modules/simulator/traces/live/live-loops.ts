@@ -16,11 +16,19 @@ export type LoopTails = { startTick: number; pointsByLoop: Point[][] };
 
 const PREVIOUS_BREATH_OPACITY = 0.5;
 
+function isDisconnected({ activeAlarms }: TraceSource['snapshot']): boolean {
+  return activeAlarms.some(({ type }) => type === 'disconnect');
+}
+
 /** The last breath completed before `tick`, or null if its measurements are void or no longer buffered. */
 export function readLastWholeBreath({ simulation, snapshot }: TraceSource, tick: number): BreathSamples | null {
   const breath = snapshot.breaths.findLast(({ endTick }) => endTick < tick);
-  const isDisconnected = snapshot.activeAlarms.some(({ type }) => type === 'disconnect');
-  if (!breath || breath.wasDisconnected || isDisconnected || breath.startTick <= simulation.samples.oldestTick) {
+  if (
+    !breath ||
+    breath.wasDisconnected ||
+    isDisconnected(snapshot) ||
+    breath.startTick <= simulation.samples.oldestTick
+  ) {
     return null;
   }
   return readBreathSamples(simulation.samples, breath.startTick, breath.endTick);
@@ -35,7 +43,7 @@ export function readLiveBreaths(source: TraceSource): LoopBreath[] {
 
   const breaths: LoopBreath[] = [];
   if (wholeBreath) breaths.push({ samples: wholeBreath, variant: 'filled', strokeOpacity: PREVIOUS_BREATH_OPACITY });
-  if (startTick > simulation.samples.oldestTick) {
+  if (!isDisconnected(snapshot) && startTick > simulation.samples.oldestTick) {
     breaths.push({ samples: readBreathSamples(simulation.samples, startTick, endTick), variant: 'line' });
   }
   return breaths;
