@@ -106,7 +106,7 @@ export function listWastedVentilationCauses(subject: Outcome, other: Outcome): C
   const isHyperinflated = subject.scenario.patient.autoPeepProne && subject.values.autoPeep >= HYPERINFLATION_CMH2O;
   return [
     isClearlyGreater(other.values.vtePerKg, subject.values.vtePerKg) && 'a larger share of dead space in each breath',
-    isHyperinflated && hasMoreAutoPeep(subject, other) && 'ventilation wasted by hyperinflation',
+    isHyperinflated && hasMoreAutoPeep(subject, other) && 'extra dead space from hyperinflation',
   ];
 }
 
