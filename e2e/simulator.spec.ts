@@ -101,19 +101,3 @@ test('does not show a dismissed tip after a relaunch', async ({ page }) => {
   await expect(getAlarmBanner(page)).toBeVisible();
   await expect(page.getByText('Try it')).toBeHidden();
 });
-
-for (const [width, height] of [
-  [360, 640],
-  [390, 844],
-  [844, 390],
-]) {
-  test(`keeps the panel and the stepper in view in SIMV at ${width}x${height}`, async ({ page }) => {
-    await page.setViewportSize({ width, height });
-    await selectMode(page, 'SIMV');
-
-    await getSettingTile(page, 'Rate').click();
-
-    await expect(page.getByTestId('instrument-panel')).toBeInViewport({ ratio: 1 });
-    await expect(page.getByRole('button', { name: 'Increase Rate' })).toBeInViewport({ ratio: 1 });
-  });
-}

@@ -18,6 +18,7 @@ export const textStyles = {
   detail: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   detailMedium: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
   detailStrong: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
+  instruction: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
+    paddingTop: space.lg,
     paddingLeft: SCREEN_PADDING,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,

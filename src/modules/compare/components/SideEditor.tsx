@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createScenario, validateSettings, type CompleteScenario, type Scenario, type SettingsError } from '@/engine';
 import { PatientList } from '@/modules/patients';
 import { PresetsSheet } from '@/modules/presets';
-import { SettingsCard, ToolbarButton, useSession } from '@/modules/simulator';
+import { SettingsCard, ToolbarButton, useSession, useWorkspaceLayout } from '@/modules/simulator';
 import { describeSettingsError } from '@/shared/format';
 import { space } from '@/shared/theme';
 import { Notice } from '@/shared/ui/Notice';
@@ -13,6 +13,13 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { OPPOSITE_SIDES, transferSettings, type Pair, type Side } from '../sides';
 
 const PATIENT_LIST_HEIGHT_PT = 640;
+
+const SETTINGS_LAYOUTS = {
+  tallPhone: 'tiles',
+  shortPhone: 'tileRowWithMode',
+  landscapePhone: 'tileRow',
+  tablet: 'tiles',
+} as const;
 
 export type SideEditorProps = {
   side: Side;
@@ -30,6 +37,7 @@ export function SideEditor({
   onSelectSetting,
 }: SideEditorProps & { onSelectSetting: () => void }): ReactElement {
   const session = useSession();
+  const layout = useWorkspaceLayout();
   const [openSheet, setOpenSheet] = useState<'patients' | 'presets' | null>(null);
   const [copyError, setCopyError] = useState<SettingsError | null>(null);
   const scenario = scenarios[side];
@@ -88,6 +96,7 @@ export function SideEditor({
       <SettingsCard
         patient={scenario.patient}
         settings={scenario.settings}
+        layout={SETTINGS_LAYOUTS[layout]}
         onSelectSetting={onSelectSetting}
         onChange={(changes) => applyScenario({ ...scenario, settings: { ...scenario.settings, ...changes } })}
       />

@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontScaleLimits, radii, space, toneColors } from '@/shared/theme';
+import { fontScaleLimits, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Typography } from '@/shared/ui/Typography';
 import { usePrefs, useUpdatePrefs } from '@/storage';
 
-export function FirstVisitTip(): ReactElement | null {
+import { useVentilatorNotice } from '../alarms/use-ventilator-notice';
+import { useSessionState } from '../session/SessionProvider';
+
+/** `overBanner` takes no height from the traces: it covers the alarm banner, for as long as that is idle. */
+export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner' }): ReactElement | null {
   const { isSimulatorTipDismissed } = usePrefs();
   const updatePrefs = useUpdatePrefs();
-  if (isSimulatorTipDismissed) return null;
+  const hasAlarm = useSessionState(({ snapshot }) => snapshot.activeAlarms.length > 0);
+  const notice = useVentilatorNotice();
+  const isBannerIdle = !hasAlarm && !notice;
+  if (isSimulatorTipDismissed || (placement === 'overBanner' && !isBannerIdle)) return null;
 
   function dismissTip(): void {
     // After a failed write the tip stays hidden until the next launch, which needs no message.
@@ -19,7 +26,7 @@ export function FirstVisitTip(): ReactElement | null {
 
   const color = toneColors.accent.text;
   return (
-    <View style={styles.tip}>
+    <View style={[styles.tip, styles[placement]]}>
       <Icon name="gesture-tap" size={18} color={color} />
       <Typography variant="captionStrong" color={color} maxFontScale={fontScaleLimits.compact} style={styles.text}>
         Try it: change a setting, watch the traces.
@@ -40,12 +47,19 @@ const styles = StyleSheet.create({
   tip: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: space.xs,
     paddingLeft: space.md,
-    borderRadius: radii.card,
     backgroundColor: toneColors.accent.fill,
   },
+  inline: { marginBottom: space.xs, borderRadius: radii.card },
+  overBanner: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   text: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
-  // The touch target overhangs the tip, which stays one line high to keep the stepper in view on a short phone.
+  // The touch target overhangs the tip, which stays one line high to leave the traces their height.
   dismissButton: { marginVertical: -space.sm },
 });

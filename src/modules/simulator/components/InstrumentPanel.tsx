@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { MIN_TOUCH_TARGET, panelColors, radii } from '@/shared/theme';
+import { MIN_TOUCH_TARGET, panelColors, radii, space } from '@/shared/theme';
 import { PanelTabs } from '@/shared/ui/PanelTabs';
 
 import { AlarmBanner } from '../alarms/AlarmBanner';
@@ -10,8 +10,8 @@ import { useSession, useSessionState } from '../session/SessionProvider';
 import { BedsideMonitor } from '../traces/BedsideMonitor';
 import { VentilatorTraces } from '../traces/VentilatorTraces';
 import { TrendsView } from '../trends/TrendsView';
+import { chooseReadoutDensity } from './readout-density';
 import { ReadoutGrid } from './ReadoutGrid';
-import type { WorkspaceLayout } from './use-workspace-layout';
 
 type TabOption = { value: PanelTab; label: string };
 
@@ -28,27 +28,24 @@ const TABLET_TABS: TabOption[] = [{ value: 'waveforms', label: 'Waveforms and lo
 /** The tabs' touch targets extend beyond this height, over the title of the first trace. */
 const TABS_HEIGHT_PT = 36;
 
-/** `legibleHeightPt` is the height that the panel keeps above the controls. Beside them it takes the full height. */
-const LAYOUTS: Record<WorkspaceLayout, { isDense: boolean; legibleHeightPt: number }> = {
-  tallPhone: { isDense: false, legibleHeightPt: 350 },
-  shortPhone: { isDense: true, legibleHeightPt: 286 },
-  landscapePhone: { isDense: true, legibleHeightPt: 0 },
-  tablet: { isDense: false, legibleHeightPt: 0 },
-};
+type InstrumentPanelProps = { isTablet: boolean; hasTabs: boolean };
 
-type InstrumentPanelProps = { layout: WorkspaceLayout; hasTabs: boolean };
-
-export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): ReactElement {
+export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): ReactElement {
   const session = useSession();
   const view = useSessionState((state) => state.view);
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
-  const { isDense, legibleHeightPt } = LAYOUTS[layout];
-  const isTablet = layout === 'tablet';
+  const [instrumentsHeight, setInstrumentsHeight] = useState(Infinity);
   const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
+  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? 'frozen' : tab, instrumentsHeight);
+
+  function measureInstruments({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that the navigator hides measures zero.
+    if (layout.height > 0) setInstrumentsHeight(layout.height);
+  }
 
   return (
-    <View testID="instrument-panel" style={[styles.panel, { flexBasis: legibleHeightPt }]}>
+    <View testID="instrument-panel" style={styles.panel}>
       <AlarmBanner />
       {view === 'bedside' ? (
         <BedsideMonitor />
@@ -62,9 +59,10 @@ export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): Reac
               style={styles.tabs}
             />
           )}
-          {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
-          {/* On a phone, five trend lanes need the readouts' height, and show their own values. */}
-          {(isTablet || tab !== 'trends') && <ReadoutGrid isDense={isDense} />}
+          <View style={styles.instruments} onLayout={measureInstruments}>
+            {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
+            {density !== 'hidden' && <ReadoutGrid isDense={density === 'dense'} />}
+          </View>
         </>
       )}
     </View>
@@ -73,11 +71,11 @@ export function InstrumentPanel({ layout, hasTabs }: InstrumentPanelProps): Reac
 
 const styles = StyleSheet.create({
   panel: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radii.panel,
     backgroundColor: panelColors.background,
   },
+  instruments: { flex: 1, paddingTop: 2, paddingBottom: space.xs },
   tabs: { zIndex: 1, marginBottom: TABS_HEIGHT_PT - MIN_TOUCH_TARGET },
 });

@@ -40,9 +40,9 @@ export function ReadoutGrid({ isDense }: { isDense: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: 6 },
+  grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: 2 },
   row: { flexDirection: 'row', gap: 1 },
   // Fits "Auto-PEEP" and two digits on one line.
-  lastColumn: { minWidth: 93 },
+  lastColumn: { minWidth: 97 },
   dividedRow: { marginTop: 1, paddingTop: 2, borderTopWidth: 1, borderTopColor: panelColors.grid },
 });

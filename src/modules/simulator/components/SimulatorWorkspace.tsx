@@ -1,21 +1,19 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/shared/theme';
 
 import { AlarmSheet } from '../alarms/AlarmSheet';
-import { SettingsCard } from '../controls/SettingsCard';
-import { useSession, useSessionState } from '../session/SessionProvider';
+import { useSessionState } from '../session/SessionProvider';
 import { useController } from '../session/use-controller';
 import { ToolSheets } from '../tools/ToolSheets';
-import { ToolsSlot } from '../tools/ToolsSlot';
 import { FirstVisitTip } from './FirstVisitTip';
 import { InstrumentPanel } from './InstrumentPanel';
 import { KeepAwake } from './KeepAwake';
 import { ReadoutSheet } from './ReadoutSheet';
 import { Toolbar } from './Toolbar';
 import { useWorkspaceLayout } from './use-workspace-layout';
+import { WorkspaceControls } from './WorkspaceControls';
 
 type SimulatorWorkspaceProps = {
   /** `tutorial` has a Loops button in place of the panel's tabs, and no first-visit tip. */
@@ -38,63 +36,50 @@ export function SimulatorWorkspace({
   stepCard,
   toolbarButtons,
 }: SimulatorWorkspaceProps): ReactElement {
-  const session = useSession();
-  const { patient, settings } = useSessionState((state) => state.snapshot.scenario);
   const isFrozen = useSessionState((state) => state.isFrozen);
   const isToolsOpen = useSessionState((state) => state.toolsPage !== null);
   const layout = useWorkspaceLayout();
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
   useController(isPaused);
 
-  const isTablet = layout === 'tablet';
+  const isTutorial = variant === 'tutorial';
+  const isShortPhone = layout === 'shortPhone';
   const isLandscapePhone = layout === 'landscapePhone';
-  const isSideBySide = isTablet || isLandscapePhone;
-  // Without the settings, a side column that holds only the toolbar gives its width to the frozen traces.
-  const isToolbarOnly = isSideBySide && isFrozen && !isToolsOpen && !stepCard;
+  const isSideBySide = layout === 'tablet' || isLandscapePhone;
+  // A step card takes the toolbar's height in the side column.
+  const isToolbarBesidePanel = isSideBySide && !stepCard;
+  // A side column that holds only the toolbar gives its width to the frozen traces.
+  const isToolbarOnly = isToolbarBesidePanel && isFrozen && !isToolsOpen;
+  // Tools is taller than the settings of a short phone, and would otherwise displace the readouts.
+  const hasPanelTabs = !isTutorial && !(isShortPhone && isToolsOpen);
   const sideStyle = isToolbarOnly ? styles.toolbarColumn : styles.sideControls;
-  const stackedStyle = isToolsOpen
-    ? [styles.stackedControls, styles.stackedTools]
-    : !isFrozen && styles.stackedControls;
+
+  const toolbar = (
+    <Toolbar isVertical={isToolbarOnly} hasLoopsButton={isTutorial && layout !== 'tablet'}>
+      {toolbarButtons}
+    </Toolbar>
+  );
+  const spacedStepCard = stepCard ? <View style={styles.stepCard}>{stepCard}</View> : null;
 
   return (
     <View style={styles.workspace}>
       {!isLandscapePhone && header}
       <View style={[styles.body, isSideBySide && styles.sideBySide, isLandscapePhone && styles.headerless]}>
-        {!isSideBySide && stepCard ? <View style={styles.stackedStepCard}>{stepCard}</View> : null}
-        <InstrumentPanel layout={layout} hasTabs={variant === 'simulator'} />
-        <View style={isSideBySide ? sideStyle : stackedStyle}>
+        {!isSideBySide && spacedStepCard}
+        <View style={styles.panelColumn}>
+          <InstrumentPanel isTablet={layout === 'tablet'} hasTabs={hasPanelTabs} />
+          {isShortPhone && !isTutorial && <FirstVisitTip placement="overBanner" />}
+          {!isToolbarBesidePanel && toolbar}
+        </View>
+        <View style={isSideBySide ? sideStyle : styles.stackedControls}>
           {isLandscapePhone && !isToolbarOnly && header}
-          {isSideBySide && stepCard}
-          <ScrollView
-            ref={scrollViewRef}
-            testID="simulator-controls"
-            alwaysBounceVertical={false}
-            persistentScrollbar
-            contentContainerStyle={!isSideBySide && styles.stackedContent}
-          >
-            <Toolbar isVertical={isToolbarOnly} hasLoopsButton={variant === 'tutorial' && !isTablet}>
-              {toolbarButtons}
-            </Toolbar>
-            <ToolsSlot isTutorial={variant === 'tutorial'}>
-              {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
-              <View style={isFrozen && styles.hidden}>
-                {variant === 'simulator' && <FirstVisitTip />}
-                <SettingsCard
-                  patient={patient}
-                  settings={settings}
-                  layout={isTablet ? 'rows' : 'tiles'}
-                  onChange={session.applySettings}
-                  onSelectSetting={() => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced })}
-                />
-              </View>
-            </ToolsSlot>
-          </ScrollView>
+          {isSideBySide && spacedStepCard}
+          {isToolbarBesidePanel && toolbar}
+          <WorkspaceControls layout={layout} isTutorial={isTutorial} />
         </View>
       </View>
       <AlarmSheet />
       <ReadoutSheet />
-      <ToolSheets isTutorial={variant === 'tutorial'} />
+      <ToolSheets isTutorial={isTutorial} />
       <KeepAwake />
     </View>
   );
@@ -102,16 +87,13 @@ export function SimulatorWorkspace({
 
 const styles = StyleSheet.create({
   workspace: { flex: 1 },
-  body: { flex: 1, paddingHorizontal: space.sm },
-  sideBySide: { flexDirection: 'row', gap: space.sm, paddingBottom: 6 },
-  headerless: { paddingTop: 6 },
-  stackedStepCard: { marginBottom: 6 },
-  // The controls give up height before the panel does, down to one row of tiles and the editor.
-  stackedControls: { flexShrink: 1000, minHeight: 128 },
-  // The toolbar and the whole Tools card, so that a hold's result and the button that closes it stay in view.
-  stackedTools: { minHeight: 221 },
-  stackedContent: { paddingBottom: 6 },
-  sideControls: { width: '44%', minWidth: 304, maxWidth: 380 },
+  body: { flex: 1, paddingHorizontal: space.sm, paddingBottom: space.xs },
+  sideBySide: { flexDirection: 'row', gap: space.sm },
+  headerless: { paddingTop: space.xs },
+  stepCard: { marginBottom: space.xs },
+  // The panel takes the height that the controls leave. Only at this minimum, as with large text, do they scroll.
+  panelColumn: { flex: 1, minHeight: 204 },
+  stackedControls: { flexShrink: 1 },
+  sideControls: { width: '42%', minWidth: 344, maxWidth: 380 },
   toolbarColumn: { width: 76 },
-  hidden: { display: 'none' },
 });

@@ -63,6 +63,6 @@ export function Toolbar({ isVertical, hasLoopsButton, children }: ToolbarProps):
 }
 
 const styles = StyleSheet.create({
-  horizontal: { flexDirection: 'row', paddingVertical: 3 },
+  horizontal: { flexDirection: 'row', paddingVertical: 2 },
   vertical: { gap: space.md },
 });

@@ -42,6 +42,15 @@ it('has a tile for each of the eight SIMV settings', async () => {
   expect(screen.getAllByRole('tab')).toHaveLength(8);
 });
 
+it('changes the mode from its tile in the shortest layout', async () => {
+  await renderCard({ layout: 'tileRowWithMode' });
+
+  pressControl('tab', 'Mode VCV');
+  pressControl('radio', 'PCV');
+
+  expect(screen.getByRole('tab', { name: 'Mode PCV' })).toBeSelected();
+});
+
 it('changes the mandatory breath type of SIMV', async () => {
   const { getSettings } = await renderCard({ settings: { mode: 'SIMV' } });
 

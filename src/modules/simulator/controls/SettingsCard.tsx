@@ -1,59 +1,73 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getModeSettingKeys, VENT_MODES, type SettingKey } from '@/engine';
-import { MODE_NAMES } from '@/shared/format';
+import { getModeSettingKeys } from '@/engine';
 import { colors, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 
-import { ChipGroup } from './ChipGroup';
-import type { ControlProps } from './control-props';
-import { MandatoryTypeEditor } from './MandatoryTypeEditor';
+import { MandatoryTypeEditor, ModeChips, ModeEditor } from './ChoiceEditors';
+import type { ControlKey, ControlProps } from './control-props';
 import { SettingEditor } from './SettingEditor';
 import { SettingTiles } from './SettingTiles';
 
-const MODE_OPTIONS = VENT_MODES.map((mode) => ({ value: mode, label: mode, hint: MODE_NAMES[mode] }));
+/**
+ * From the tallest to the shortest. `rows` gives each setting its own editor. The others edit the selected tile:
+ * `tiles` wraps onto a second row where `tileRow` scrolls, and `tileRowWithMode` also turns the mode chips into a tile.
+ */
+export type SettingsLayout = 'rows' | 'tiles' | 'tileRow' | 'tileRowWithMode';
 
 type SettingsCardProps = ControlProps & {
-  /** `tiles` edits the selected setting. `rows` gives each setting its own editor. */
-  layout?: 'tiles' | 'rows';
+  layout?: SettingsLayout;
   /** Called after a tile is pressed, so that a scrolling parent can reveal the editor. */
   onSelectSetting?: () => void;
 };
 
 export function SettingsCard({ layout = 'tiles', onSelectSetting, ...controlProps }: SettingsCardProps): ReactElement {
-  const { settings, onChange } = controlProps;
-  const [pressedKey, setPressedKey] = useState<SettingKey | null>(null);
-  const keys = getModeSettingKeys(settings);
-  const selectedKey = keys.find((key) => key === pressedKey) ?? keys[0];
+  const { settings } = controlProps;
+  const [pressedKey, setPressedKey] = useState<ControlKey | null>(null);
+  const hasModeTile = layout === 'tileRowWithMode';
+  const settingKeys = getModeSettingKeys(settings);
+  const keys: readonly ControlKey[] = hasModeTile ? ['mode', ...settingKeys] : settingKeys;
+  const selectedKey = keys.find((key) => key === pressedKey) ?? settingKeys[0];
   const editedKeys = keys.filter((key) => layout === 'rows' || key === selectedKey);
 
-  function selectSetting(key: SettingKey): void {
+  function selectSetting(key: ControlKey): void {
     setPressedKey(key);
     onSelectSetting?.();
   }
 
   return (
-    <Card style={styles.card}>
-      <ChipGroup label="Mode" options={MODE_OPTIONS} value={settings.mode} onChange={(mode) => onChange({ mode })} />
-      {layout === 'tiles' && <SettingTiles settings={settings} selectedKey={selectedKey} onSelect={selectSetting} />}
+    <Card style={[styles.card, hasModeTile && styles.cardWithModeTile]}>
+      {!hasModeTile && <ModeChips {...controlProps} />}
+      {layout !== 'rows' && (
+        <SettingTiles
+          keys={keys}
+          settings={settings}
+          selectedKey={selectedKey}
+          canWrap={layout === 'tiles'}
+          onSelect={selectSetting}
+        />
+      )}
       {editedKeys.map((key) => (
-        <View key={key} style={styles[layout]}>
-          {key === 'simvMandatoryType' ? (
-            <MandatoryTypeEditor {...controlProps} />
-          ) : (
-            <SettingEditor settingKey={key} {...controlProps} />
-          )}
+        <View key={key} style={layout === 'rows' ? styles.rowEditor : styles.tileEditor}>
+          <ControlEditor controlKey={key} {...controlProps} />
         </View>
       ))}
     </Card>
   );
 }
 
+function ControlEditor({ controlKey, ...controlProps }: ControlProps & { controlKey: ControlKey }): ReactElement {
+  if (controlKey === 'mode') return <ModeEditor {...controlProps} />;
+  if (controlKey === 'simvMandatoryType') return <MandatoryTypeEditor {...controlProps} />;
+  return <SettingEditor settingKey={controlKey} {...controlProps} />;
+}
+
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 0 },
-  tiles: { paddingVertical: 6 },
-  rows: {
+  cardWithModeTile: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  tileEditor: { paddingVertical: space.xs },
+  rowEditor: {
     marginTop: space.xs,
     paddingTop: space.lg,
     paddingBottom: space.md,

@@ -1,4 +1,4 @@
-import type { CompleteSettings, PatientProfile, SettingsError, VentSettings } from '@/engine';
+import type { CompleteSettings, PatientProfile, SettingKey, SettingsError, VentSettings } from '@/engine';
 
 export type ControlProps = {
   patient: PatientProfile;
@@ -6,3 +6,5 @@ export type ControlProps = {
   /** Returns the reason if it rejects `changes`, in which case `settings` must stay as they are. */
   onChange: (changes: Partial<VentSettings>) => SettingsError | null;
 };
+
+export type ControlKey = SettingKey | 'mode';

@@ -16,6 +16,11 @@ const MONITOR_CHANNELS = ['ecg', 'arterial', 'pleth', 'co2'] as const;
 
 const FROZEN_CHANNELS = [...MONITOR_CHANNELS, 'pressure'] as const;
 
+/** Four vital signs of a whole touch target each. */
+const MIN_COMPACT_HEIGHT = 190;
+
+const MIN_HEIGHT_WITH_STRIP = 236;
+
 const MIN_REGULAR_HEIGHT = 380;
 
 const MIN_LARGE_SIZE: Size = { width: 560, height: 520 };
@@ -36,7 +41,9 @@ export function BedsideMonitor(): ReactElement {
   );
 }
 
-function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip: VentilatorStripVariant } {
+function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
+  if (height < MIN_COMPACT_HEIGHT) return { vitalSigns: 'denseColumn' };
+  if (height < MIN_HEIGHT_WITH_STRIP) return { vitalSigns: 'compactColumn' };
   if (height < MIN_REGULAR_HEIGHT) return { vitalSigns: 'compactColumn', strip: 'compact' };
   if (height > TALL_ASPECT_RATIO * width) return { vitalSigns: 'column', strip: 'tall' };
   const isLarge = width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height;
@@ -53,7 +60,7 @@ function LiveMonitor({ size }: { size: Size }): ReactElement {
         <SweepChart kind="bedside" lanes={lanes} />
         <VitalSigns variant={variants.vitalSigns} />
       </View>
-      <VentilatorStrip variant={variants.strip} />
+      {variants.strip && <VentilatorStrip variant={variants.strip} />}
     </>
   );
 }

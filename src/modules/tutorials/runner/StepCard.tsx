@@ -5,8 +5,6 @@ import { useStore } from 'zustand';
 import { colors, fontScaleLimits, MIN_TOUCH_TARGET, space, toneColors } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { FittedText } from '@/shared/ui/FittedText';
-import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Typography } from '@/shared/ui/Typography';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
@@ -33,24 +31,21 @@ export function StepCard({ session, onRequestHint }: StepCardProps): ReactElemen
           aria-expanded
           accessibilityHint="Hides this text to make room for the traces"
           onPress={() => session.setCardText('none')}
-          style={styles.textRow}
+          style={styles.text}
         >
-          <Typography variant="detail" maxFontScale={fontScaleLimits.compact} style={styles.text}>
+          <Typography variant="instruction" maxFontScale={fontScaleLimits.compact}>
             <Typography
-              variant="detailStrong"
+              variant="label"
               color={isHintShown ? toneColors.warning.text : colors.text}
               maxFontScale={fontScaleLimits.compact}
             >
               {prefix}
             </Typography>{' '}
-            {text}
-          </Typography>
-          <View aria-hidden style={styles.collapseMark}>
-            <Icon name="chevron-up" size={20} />
-            <FittedText variant="tabLabel" color={colors.accent}>
+            {text}{' '}
+            <Typography variant="label" color={colors.accent} maxFontScale={fontScaleLimits.compact}>
               Hide
-            </FittedText>
-          </View>
+            </Typography>
+          </Typography>
         </Touchable>
       )}
       {/* The assessment of a skipped step predates its solution, and would contradict the readouts. */}
@@ -83,10 +78,8 @@ export function StepCard({ session, onRequestHint }: StepCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6, padding: 6 },
-  textRow: { flexDirection: 'row', gap: space.xs, minHeight: MIN_TOUCH_TARGET, paddingLeft: 6, paddingTop: 2 },
-  text: { flex: 1, alignSelf: 'center' },
-  collapseMark: { alignItems: 'center', paddingHorizontal: 2 },
+  card: { gap: space.xs, padding: 6 },
+  text: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   button: { paddingHorizontal: space.md },
 });

@@ -10,7 +10,7 @@ import { useReadout, type ReadoutDisplay } from '../../components/use-readout';
 import { useSession } from '../../session/SessionProvider';
 
 /** The columns have one number beside each trace. */
-export type VitalSignsVariant = 'row' | 'compactColumn' | 'column' | 'largeColumn';
+export type VitalSignsVariant = 'row' | 'denseColumn' | 'compactColumn' | 'column' | 'largeColumn';
 
 type VariantStyle = {
   frame: ViewStyle;
@@ -38,6 +38,13 @@ const VARIANTS: Record<VitalSignsVariant, VariantStyle> = {
     cell: { flexGrow: 1, flexShrink: 1 },
     valueVariant: 'readout',
     pressureVariant: 'readout',
+    isUnitBelow: false,
+  },
+  denseColumn: {
+    frame: { ...COLUMN_FRAME, width: 94, gap: 0 },
+    cell: { ...COLUMN_CELL, flex: 1, minHeight: 0 },
+    valueVariant: 'valueSmall',
+    pressureVariant: 'valueSmall',
     isUnitBelow: false,
   },
   compactColumn: {
