@@ -24,7 +24,10 @@ export async function createDisplayEmulator(page: Page) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     // The preview reads its insets at the end of a CSS transition, and measures its charts in a later layout pass.
-    await page.waitForFunction(() => !document.getAnimations().some((animation) => animation instanceof CSSTransition));
+    await page.evaluate(async () => {
+      const transitions = document.getAnimations().filter((animation) => animation instanceof CSSTransition);
+      await Promise.allSettled(transitions.map(({ finished }) => finished));
+    });
     await advanceTime(page, 0.1);
     await advanceTime(page, 0.1);
   };

@@ -1,0 +1,73 @@
+import { advanceTime } from '../support';
+import { stepSetting } from '../support/simulator';
+import { beginTutorial, completeCheck, continueTutorial, passStep } from '../support/tutorials';
+import { createRelaunchOptions, type SceneGroup } from './scene';
+import { pressButtons, selectTab } from './steps';
+
+export const COURSE_SCENES: SceneGroup[] = [
+  {
+    name: 'tutorial',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      list: (page) => selectTab(page, 'Tutorials'),
+      briefing: (page) => pressButtons(page, /Let the asthmatic exhale/),
+      step: (page) => pressButtons(page, 'Begin step 1'),
+      async passed(page) {
+        await stepSetting(page, 'Rate', -10);
+        await completeCheck(page);
+      },
+      async 'hint-dialog'(page) {
+        await continueTutorial(page);
+        await pressButtons(page, 'Hint');
+      },
+      hint: (page) => pressButtons(page, 'Show hint'),
+      missed: completeCheck,
+      solution: (page) => pressButtons(page, /^Next step/),
+      async score(page) {
+        await continueTutorial(page);
+        await stepSetting(page, 'Inspiratory time', -7);
+        await passStep(page);
+      },
+    },
+  },
+  {
+    name: 'simv-tutorial',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      step: (page) => beginTutorial(page, 'SIMV for weak breathing'),
+      bedside: (page) => pressButtons(page, 'Swap view'),
+      loops: (page) => pressButtons(page, 'Loops'),
+      frozen: (page) => pressButtons(page, 'Freeze'),
+      async timeout(page) {
+        await pressButtons(page, 'Unfreeze');
+        await advanceTime(page, 180);
+      },
+    },
+  },
+  {
+    name: 'drill',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      'four-targets': (page) => beginTutorial(page, 'The falling blood pressure'),
+      collapsed: (page) => pressButtons(page, /^Step 1\./),
+      tools: (page) => pressButtons(page, 'Tools'),
+      'leave-dialog': (page) => pressButtons(page, 'Leave tutorial'),
+    },
+  },
+  {
+    name: 'learn',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      list: (page) => selectTab(page, 'Learn'),
+      'no-results': (page) => page.getByRole('searchbox').fill('dialysis'),
+      search: (page) => page.getByRole('searchbox').fill('pressure support'),
+      article: (page) => pressButtons(page, /^Pressure support\./),
+      'article-steps': (page) =>
+        page.getByRole('heading', { name: 'Try this' }).evaluate((heading) => heading.scrollIntoView()),
+      async 'linked-topic'(page) {
+        await pressButtons(page, 'Open in simulator');
+        await selectTab(page, 'Learn');
+      },
+    },
+  },
+];

@@ -1,0 +1,95 @@
+import { createAttempt, createPreset, createTimestamp } from '@test/record-factories';
+
+import { failNextStoreCall } from '../support';
+import { createRelaunchOptions, type SceneGroup } from './scene';
+import { blockStoreRead, pressButtons, selectTab } from './steps';
+
+const PRESETS = [
+  createPreset({ id: 'longest-name', name: 'Wednesday ward round: ARDS with low PEEP' }),
+  createPreset(),
+];
+
+const ATTEMPTS = [
+  createAttempt({ tutorialId: 'pressure-control', stepScores: [10, 5, 10], totalScore: 83 }),
+  createAttempt({ tutorialId: 'infant-bronchiolitis', stepScores: [10], totalScore: 33, status: 'abandoned' }),
+  createAttempt({ tutorialId: 'peep-in-obesity', stepScores: [10, 5, 0, 10], totalScore: 63 }),
+  createAttempt({ tutorialId: 'first-settings', stepScores: [10, 10, 10, 10], totalScore: 100 }),
+].map((attempt, index) => ({ ...attempt, id: `attempt-${index}`, startedAt: createTimestamp(index * 9) }));
+
+export const STORAGE_SCENES: SceneGroup[] = [
+  {
+    name: 'presets',
+    launchOptions: createRelaunchOptions({ presets: PRESETS }),
+    scenes: {
+      save: (page) => pressButtons(page, 'Save preset'),
+      async 'storage-full'(page) {
+        await failNextStoreCall(page, 'storageFull');
+        await pressButtons(page, 'Save');
+      },
+      async 'read-error'(page) {
+        await failNextStoreCall(page, 'readFailed');
+        await pressButtons(page, 'Close', 'Presets');
+      },
+      list: (page) => pressButtons(page, 'Retry'),
+      async 'blank-name'(page) {
+        await pressButtons(page, 'Rename ARDS low VT');
+        await page.getByRole('textbox', { name: 'Preset name' }).fill(' ');
+        await pressButtons(page, 'Save');
+      },
+    },
+  },
+  {
+    name: 'progress',
+    launchOptions: createRelaunchOptions({ attempts: ATTEMPTS }),
+    scenes: {
+      async 'read-error'(page) {
+        await failNextStoreCall(page, 'readFailed');
+        await selectTab(page, 'Progress');
+      },
+      history: (page) => pressButtons(page, 'Retry'),
+      attempt: (page) => pressButtons(page, /Scored 63 out of 100/),
+      'clear-dialog': (page) => pressButtons(page, 'Close', 'Clear all'),
+      async 'tutorial-list'(page) {
+        await pressButtons(page, 'Cancel');
+        await selectTab(page, 'Tutorials');
+      },
+    },
+  },
+  {
+    name: 'empty',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      presets: (page) => pressButtons(page, 'Presets'),
+      async progress(page) {
+        await pressButtons(page, 'Close');
+        await selectTab(page, 'Progress');
+      },
+    },
+  },
+  {
+    name: 'loading',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      async presets(page) {
+        await blockStoreRead(page, 'listPresets');
+        await pressButtons(page, 'Presets');
+      },
+      async progress(page) {
+        await blockStoreRead(page, 'listAttempts');
+        await pressButtons(page, 'Close');
+        await selectTab(page, 'Progress');
+      },
+    },
+  },
+  {
+    name: 'settings',
+    launchOptions: createRelaunchOptions(),
+    scenes: {
+      defaults: (page) => pressButtons(page, 'Settings'),
+      async 'storage-full'(page) {
+        await failNextStoreCall(page, 'storageFull');
+        await page.getByLabel('CO₂ unit').selectOption('kPa');
+      },
+    },
+  },
+];

@@ -1,0 +1,29 @@
+import { listScenes, SCENE_GROUPS, visitScenes } from './scenes';
+import { test } from './support';
+import { createDisplayEmulator, DISPLAY_NAMES } from './support/displays';
+
+/** The display on which the steps between scenes run. */
+const STEP_DISPLAY_NAME = '390x844';
+
+const sizePattern = new RegExp(process.env.SIZE ?? '.');
+const scenePattern = new RegExp(process.env.SCENE ?? '.');
+const displayNames = DISPLAY_NAMES.filter((name) => sizePattern.test(name));
+
+for (const group of SCENE_GROUPS) {
+  if (displayNames.length === 0 || !listScenes(group).some(({ id }) => scenePattern.test(id))) continue;
+
+  test(group.name, async ({ page }) => {
+    const emulateDisplay = await createDisplayEmulator(page);
+
+    async function captureScene(id: string) {
+      for (const displayName of displayNames) {
+        await emulateDisplay(displayName);
+        await page.evaluate(() => window.setFramesSuspended(true));
+        await page.screenshot({ path: `screenshots/${displayName}/${id}.png` });
+      }
+      await emulateDisplay(STEP_DISPLAY_NAME);
+    }
+
+    await visitScenes(page, group, captureScene, scenePattern);
+  });
+}
