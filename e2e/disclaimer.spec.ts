@@ -25,7 +25,7 @@ test('a fresh install shows the disclaimer and nothing else', async ({ page }) =
   await expect(getHomeTab(page)).toBeHidden();
 });
 
-test('acceptance leads to Home and survives a relaunch', async ({ page }) => {
+test('acceptance check 1: acceptance leads to Home and survives a relaunch', async ({ page }) => {
   await acceptVersion(page, '1.0.0');
 
   await page.reload();

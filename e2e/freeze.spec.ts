@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { advanceTime, expect, openApp, test } from './support';
-import { loadPatient } from './support/simulator';
-
-function getCursor(page: Page) {
-  return page.getByRole('slider', { name: 'Cursor' });
-}
+import { getCursor, loadPatient } from './support/simulator';
 
 function captureWaveforms(page: Page) {
   return page.getByRole('img', { name: /^Pressure, flow and volume waveforms/ }).screenshot();

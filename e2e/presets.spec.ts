@@ -24,7 +24,9 @@ async function savePresetAndRelaunch(page: Page, name: string) {
   await page.reload();
 }
 
-test('a preset survives a relaunch, restores its patient, mode and settings, and can be deleted', async ({ page }) => {
+test('acceptance check 8: a preset survives a relaunch, restores its patient, mode and settings, and can be deleted', async ({
+  page,
+}) => {
   await openApp(page);
   await loadPatient(page, 'ARDS');
   await selectMode(page, 'PRVC');

@@ -26,7 +26,7 @@ async function getThumbX(page: Page) {
 
 test.beforeEach(({ page }) => openApp(page));
 
-test('delivers the set tidal volume to the healthy adult in VCV', async ({ page }) => {
+test('acceptance check 2: delivers the set tidal volume to the healthy adult in VCV', async ({ page }) => {
   await loadPatient(page, 'Healthy adult without spontaneous breathing');
   await advanceTime(page, 10);
 
@@ -37,7 +37,7 @@ test('delivers the set tidal volume to the healthy adult in VCV', async ({ page 
   expect(Math.abs((await readReadout(page, 'VTe')) - 500)).toBeLessThanOrEqual(10);
 });
 
-test('replaces tidal volume with inspiratory pressure in PCV', async ({ page }) => {
+test('acceptance check 3: replaces tidal volume with inspiratory pressure in PCV', async ({ page }) => {
   await selectMode(page, 'PCV');
   await advanceTime(page, 11);
 
@@ -46,7 +46,7 @@ test('replaces tidal volume with inspiratory pressure in PCV', async ({ page }) 
   await expect(getReadout(page, 'PIP')).toHaveAccessibleName('PIP 16 cmH₂O');
 });
 
-test('raises the auto-PEEP alarm in severe bronchospasm at rate 30', async ({ page }) => {
+test('acceptance check 4: raises the auto-PEEP alarm in severe bronchospasm at rate 30', async ({ page }) => {
   await loadPatient(page, 'Severe bronchospasm');
   await stepSetting(page, 'Rate', 30 - parseInt(await getSettingTile(page, 'Rate').innerText()));
   await expect(getSettingTile(page, 'Rate')).toHaveAccessibleName(/^Rate 30/);
@@ -56,7 +56,7 @@ test('raises the auto-PEEP alarm in severe bronchospasm at rate 30', async ({ pa
   await expect(getReadout(page, 'Auto-PEEP')).toHaveAccessibleName(/alert$/);
 });
 
-test('raises Pplat above 30 and the high-pressure alarm in ARDS at VT 700', async ({ page }) => {
+test('acceptance check 5: raises Pplat above 30 and the high-pressure alarm in ARDS at VT 700', async ({ page }) => {
   await loadPatient(page, 'ARDS');
   await stepSetting(page, 'Tidal volume', 30);
   await expect(getSettingTile(page, 'Tidal volume')).toHaveAccessibleName('Tidal volume 700 mL');
@@ -67,7 +67,7 @@ test('raises Pplat above 30 and the high-pressure alarm in ARDS at VT 700', asyn
   expect(await readReadout(page, 'PIP')).toBeGreaterThan(40);
 });
 
-test('rejects Ti 3 s at rate 30 and returns the thumb', async ({ page }) => {
+test('acceptance check 9: rejects Ti 3 s at rate 30 and returns the thumb', async ({ page }) => {
   await stepSetting(page, 'Rate', 18);
   await getSettingTile(page, 'Inspiratory time').click();
   await advanceTime(page, 1);

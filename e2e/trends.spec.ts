@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { advanceTime, expect, openApp, test } from './support';
-import { stepSetting } from './support/simulator';
+import { getCursor, stepSetting } from './support/simulator';
 import { pressButton } from './support/tutorials';
-
-function getCursor(page: Page) {
-  return page.getByRole('slider', { name: 'Cursor' });
-}
 
 async function expectCursorText(page: Page, expected: RegExp) {
   await expect(getCursor(page)).toHaveAttribute('aria-valuetext', expected);

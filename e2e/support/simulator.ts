@@ -24,6 +24,10 @@ export function getAlarmBanner(page: Page) {
   return page.getByRole('button', { name: /Alarms and limits$/ });
 }
 
+export function getCursor(page: Page) {
+  return page.getByRole('slider', { name: 'Cursor' });
+}
+
 export async function readReadout(page: Page, label: string) {
   const accessibleName = await getReadout(page, label).getAttribute('aria-label');
   return parseFloat(accessibleName!.slice(label.length));
