@@ -5,12 +5,7 @@ import { createScenario, getSettingRange, NUMERIC_SETTING_KEYS, validateSettings
 import { measureScenario } from '@/modules/compare/outcome/measure-scenario';
 import { transferSettings } from '@/modules/compare/sides';
 import { snapToStep } from '@/shared/format';
-
-export function runToCompletion<Result>(task: Iterator<void, Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}
+import { runToCompletion } from '@/shared/run-in-slices';
 
 export function measurePatient(patientId, settings = {}, alarmLimits = {}) {
   return runToCompletion(measureScenario(createScenario(getPatient(patientId), settings, alarmLimits)));

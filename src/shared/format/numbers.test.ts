@@ -4,6 +4,7 @@ import { getSettingRange, NUMERIC_SETTING_KEYS } from '@/engine';
 import {
   appendUnit,
   formatCount,
+  formatDuration,
   formatIeRatio,
   formatMinutesAndSeconds,
   formatNumber,
@@ -58,6 +59,14 @@ it.each([
   [65, '1:05'],
 ])('formats %i seconds as %s', (totalS, expected) => {
   expect(formatMinutesAndSeconds(totalS)).toBe(expected);
+});
+
+it.each([
+  [0, '0 s'],
+  [120, '2 min'],
+  [125, '2 min 5 s'],
+])('formats a duration of %i seconds as %s', (durationS, expected) => {
+  expect(formatDuration(durationS)).toBe(expected);
 });
 
 it.each(NUMERIC_SETTING_KEYS)('steps %s across its range without floating-point residue', (key) => {

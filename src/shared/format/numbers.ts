@@ -49,3 +49,10 @@ export function formatIeRatio(ieRatio: number): string {
 export function formatMinutesAndSeconds(totalS: number): string {
   return `${Math.floor(totalS / 60)}:${String(totalS % 60).padStart(2, '0')}`;
 }
+
+/** "45 s", "2 min", "2 min 5 s". */
+export function formatDuration(durationS: number): string {
+  const minutes = Math.floor(durationS / 60);
+  const seconds = durationS % 60;
+  return [minutes > 0 && `${minutes} min`, (seconds > 0 || minutes === 0) && `${seconds} s`].filter(Boolean).join(' ');
+}

@@ -1,6 +1,6 @@
 import { getPatient } from '@/content/patients';
 import { createScenario } from '@/engine';
-import { runToCompletion } from '@test/comparison';
+import { runToCompletion } from '@/shared/run-in-slices';
 
 import { measureScenario } from '../outcome/measure-scenario';
 import { transferSettings } from '../sides';

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { convertSecondsToTicks } from '@/engine';
 import { alarmColors } from '@/shared/theme';
 import { createSession } from '@test/create-session';
 import { renderWithSession } from '@test/render-session';
+import { advanceSession, pressButton } from '@test/ui-actions';
 
 import { AlarmBanner } from './AlarmBanner';
 
@@ -12,13 +12,18 @@ async function renderBanner(patientId, settings) {
   const session = createSession(patientId, settings);
   session.setRunning(true);
   await renderWithSession(<AlarmBanner />, { session });
-  return { session, advanceSeconds: (seconds) => act(() => session.advanceTicks(convertSecondsToTicks(seconds))) };
+  return session;
 }
 
-it('names every alarm in priority order, and pulses in the colour of the highest', async () => {
+it('names every alarm in priority order', async () => {
   await renderBanner('ards', { tidalVolumeMl: 700 });
 
   expect(screen.getByText(/^High pressure \d+ · High VT 700$/)).toBeOnTheScreen();
+});
+
+it('pulses in the colour of the highest priority', async () => {
+  await renderBanner('ards', { tidalVolumeMl: 700 });
+
   expect(screen.getByTestId('alarm-banner')).toHaveStyle({ backgroundColor: alarmColors.high.fill });
   expect(screen.getByTestId('alarm-pulse')).toBeOnTheScreen();
 });
@@ -26,7 +31,7 @@ it('names every alarm in priority order, and pulses in the colour of the highest
 it('keeps its text but loses its colour and pulse when silenced', async () => {
   await renderBanner('ards', { tidalVolumeMl: 700 });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Silence' }));
+  pressButton('Silence');
 
   expect(screen.getByText(/^High pressure/)).toBeOnTheScreen();
   expect(screen.getByTestId('alarm-banner')).not.toHaveStyle({ backgroundColor: alarmColors.high.fill });
@@ -34,22 +39,22 @@ it('keeps its text but loses its colour and pulse when silenced', async () => {
 });
 
 it('counts the silence down in simulated time', async () => {
-  const { advanceSeconds } = await renderBanner('ards', { tidalVolumeMl: 700 });
-  fireEvent.press(screen.getByRole('button', { name: 'Silence' }));
+  const session = await renderBanner('ards', { tidalVolumeMl: 700 });
+  pressButton('Silence');
 
-  advanceSeconds(55);
+  advanceSession(session, 55);
   expect(screen.getByRole('timer', { name: 'Silenced for 1:05' })).toBeOnTheScreen();
 
-  advanceSeconds(65);
+  advanceSession(session, 65);
   expect(screen.getByRole('button', { name: 'Silence' })).toBeOnTheScreen();
 });
 
 it('announces each alarm once', async () => {
-  const { session, advanceSeconds } = await renderBanner('ards');
+  const session = await renderBanner('ards');
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
 
   act(() => void session.applySettings({ tidalVolumeMl: 700 }));
-  for (let elapsedS = 0; elapsedS < 30; elapsedS += 1) advanceSeconds(1);
+  for (let elapsedS = 0; elapsedS < 30; elapsedS += 1) advanceSession(session, 1);
 
   expect(announce.mock.calls).toEqual([
     ['Alarm: High pressure', { priority: 'high' }],

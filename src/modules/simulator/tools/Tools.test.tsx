@@ -5,8 +5,8 @@ import { COMPLICATION_TYPES } from '@/engine';
 import { COMPLICATIONS } from '@/content/complications';
 import { createSession } from '@test/create-session';
 import { renderWithSession } from '@test/render-session';
+import { advanceSession, pressButton } from '@test/ui-actions';
 
-import type { SimulatorSession } from '../session/session';
 import { ToolSheets } from './ToolSheets';
 import { ToolsSlot } from './ToolsSlot';
 
@@ -26,24 +26,20 @@ function renderTools(session = createSession(), isTutorial = false) {
 }
 
 /** Also waits for one sheet to close and the next to open. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+async function pressAndSettle(name: string | RegExp) {
+  pressButton(name);
   for (let index = 0; index < 3; index += 1) await act(() => jest.advanceTimersByTimeAsync(500));
-}
-
-function advanceSeconds(session: SimulatorSession, durationS: number) {
-  act(() => session.advanceTicks(durationS * 100));
 }
 
 describe('holds', () => {
   it('passes through waiting and holding to a result', async () => {
     const { session } = await renderTools();
 
-    await pressButton('Inspiratory hold');
+    await pressAndSettle('Inspiratory hold');
     expect(screen.getByText('Waiting for a full breath')).toBeOnTheScreen();
-    while (session.getState().snapshot.holdStatus?.stage === 'waiting') advanceSeconds(session, 1);
+    while (session.getState().snapshot.holdStatus?.stage === 'waiting') advanceSession(session, 1);
     expect(screen.getByText('Holding for 2 seconds')).toBeOnTheScreen();
-    advanceSeconds(session, 2);
+    advanceSession(session, 2);
 
     expect(screen.getByLabelText(/^Static compliance 50 mL\/cmH₂O.*500 ÷ 10\.0$/)).toBeOnTheScreen();
   });
@@ -55,7 +51,7 @@ describe('holds', () => {
     session.applySettings({ peepCmH2O: 8 });
     await renderTools(session);
 
-    await pressButton('Expiratory hold, Total 5.0');
+    await pressAndSettle('Expiratory hold, Total 5.0');
 
     expect(screen.getByText('30 s ago, on earlier settings')).toBeOnTheScreen();
   });
@@ -63,8 +59,8 @@ describe('holds', () => {
   it('marks a hold with effort as unreliable', async () => {
     const { session } = await renderTools(createSession('septic-shock-pneumonia'));
 
-    await pressButton('Inspiratory hold');
-    advanceSeconds(session, 6);
+    await pressAndSettle('Inspiratory hold');
+    advanceSession(session, 6);
 
     expect(screen.getByText('Unreliable: patient effort')).toBeOnTheScreen();
   });
@@ -75,7 +71,7 @@ describe('holds', () => {
     session.advanceTicks(100);
     await renderTools(session);
 
-    await pressButton('Inspiratory hold');
+    await pressAndSettle('Inspiratory hold');
 
     expect(screen.getByText('Nothing to hold')).toBeOnTheScreen();
   });
@@ -83,11 +79,11 @@ describe('holds', () => {
 
 it('shows a new blood gas beside the previous one', async () => {
   const { session } = await renderTools();
-  await pressButton('Blood gas');
+  await pressAndSettle('Blood gas');
   act(() => void session.applySettings({ rateBpm: 8 }));
-  advanceSeconds(session, 180);
+  advanceSession(session, 180);
 
-  await pressButton('Take a new sample');
+  await pressAndSettle('Take a new sample');
 
   expect(screen.getByText(/^Acute respiratory acidosis\. No hypoxaemia/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^PaCO₂\. Result 6\d, high\. Previous 4\d\. 35–45 mmHg$/)).toBeOnTheScreen();
@@ -96,7 +92,7 @@ it('shows a new blood gas beside the previous one', async () => {
 it('flags an injurious plateau', async () => {
   await renderTools(createSession('ards', { tidalVolumeMl: 700 }));
 
-  await pressButton('Lung protection');
+  await pressAndSettle('Lung protection');
 
   expect(screen.getByLabelText(/^Pplat \d+\. High\. Aim 30 cmH₂O or less/)).toBeOnTheScreen();
 });
@@ -129,11 +125,11 @@ it('closes on the back button, which only Android has', async () => {
 describe('complications', () => {
   it('explains a wrong treatment and leaves the complication', async () => {
     const { session } = await renderTools();
-    await pressButton('Complications');
-    await pressButton('Start blocked tube');
-    await pressButton('Examine & treat');
+    await pressAndSettle('Complications');
+    await pressAndSettle('Start blocked tube');
+    await pressAndSettle('Examine & treat');
 
-    await pressButton('Give a bronchodilator');
+    await pressAndSettle('Give a bronchodilator');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Tight airways are not the problem/);
     expect(session.getState()).toMatchObject({
@@ -147,11 +143,11 @@ describe('complications', () => {
     session.startComplication('tubeObstruction');
     session.advanceTicks(6000);
     await renderTools(session);
-    await pressButton('Examine & treat');
-    await pressButton('Suction the tube');
-    advanceSeconds(session, 30);
+    await pressAndSettle('Examine & treat');
+    await pressAndSettle('Suction the tube');
+    advanceSession(session, 30);
 
-    await pressButton('Debrief');
+    await pressAndSettle('Debrief');
 
     expect(screen.getByLabelText('PIP. Before 19. During 44. Now 19. cmH₂O')).toBeOnTheScreen();
   });
@@ -166,9 +162,9 @@ describe('complications', () => {
     const namePattern = new RegExp(`${COMPLICATIONS[type].name}|leak`, 'i');
 
     for (const tool of [/^Complications/, /^Examine/, /^Blood gas/, /^Lung protection/, /^Inspiratory hold/]) {
-      await pressButton(tool);
+      await pressAndSettle(tool);
       expect([...screen.queryAllByText(namePattern), ...screen.queryAllByLabelText(namePattern)]).toHaveLength(0);
-      await pressButton(/^(Close|All tools)$/);
+      await pressAndSettle(/^(Close|All tools)$/);
     }
   });
 });
@@ -185,9 +181,9 @@ describe('in a tutorial', () => {
     const session = createSession();
     session.startComplication('cuffLeak');
     await renderTools(session, true);
-    await pressButton('Examine & treat');
+    await pressAndSettle('Examine & treat');
 
-    await pressButton('Inflate the cuff');
+    await pressAndSettle('Inflate the cuff');
 
     expect(screen.getByText('Cuff inflated')).toBeOnTheScreen();
     expect(screen.queryByText('Debrief')).toBeNull();

@@ -1,7 +1,6 @@
 import { createSession } from '@test/create-session';
 
 import { isCauseHidden, pickRandomComplication } from './complications/incident';
-import { describeResultAge } from './result-age';
 import { INITIAL_TOOLS_STATE } from './tools-state';
 
 it('keeps the previous blood gas', () => {
@@ -34,16 +33,6 @@ it('clears every tool on reset', () => {
   session.resetPatient();
 
   expect(session.getState()).toMatchObject({ ...INITIAL_TOOLS_STATE, snapshot: { untreatedComplication: null } });
-});
-
-it.each([
-  [5, 'Just now'],
-  [35, '30 s ago'],
-  [130, '2 min ago'],
-])('gives the age of a result after %d s as "%s"', (ageS, expected) => {
-  const { snapshot } = createSession().getState();
-
-  expect(describeResultAge(snapshot.tick - ageS * 100, snapshot)).toBe(expected);
 });
 
 describe('complications', () => {

@@ -5,7 +5,7 @@ import { runInSlices } from '@/shared/run-in-slices';
 
 import type { SessionState } from '../session/session';
 import { sampleBloodGas, type BloodGas } from './blood-gas/blood-gas';
-import { captureObservation, recordTreatment, type Incident } from './complications/incident';
+import { captureIncidentSnapshot, recordTreatment, type Incident } from './complications/incident';
 
 /** What the Tools card shows. `outcome` follows a right treatment. */
 export type ToolsPage = 'menu' | HoldKind | 'outcome';
@@ -61,7 +61,7 @@ export function createToolCommands({ getState, setState }: StoreApi<SessionState
     if (!simulation.startComplication(type)) return false;
     setState({
       snapshot: simulation.getState(),
-      incident: { type, isNamed, onset: captureObservation(snapshot), treatment: null, wrongTreatmentCount: 0 },
+      incident: { type, isNamed, onset: captureIncidentSnapshot(snapshot), treatment: null, wrongTreatmentCount: 0 },
       toolsPage: toolsPage === 'outcome' ? 'menu' : toolsPage,
     });
     return true;

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { createSession } from '@test/create-session';
+import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithSession } from '@test/render-session';
+import { pressButton } from '@test/ui-actions';
 
 import { TrendsView } from './TrendsView';
 
@@ -19,13 +21,9 @@ async function renderTrends() {
     </Profiler>,
     { session },
   );
-  fireEvent(screen.getByTestId('measured-view'), 'layout', { nativeEvent: { layout: { width: 370, height: 340 } } });
+  layOutCharts({ width: 370, height: 340 });
   onRender.mockClear();
   return { session, onRender };
-}
-
-function selectPreviousChange() {
-  fireEvent.press(screen.getByRole('button', { name: 'Previous change' }));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -36,10 +34,16 @@ it('reads the newest values until the cursor is moved', async () => {
   expect(screen.getByLabelText('Cursor')).toHaveAccessibilityValue({ text: /^Now: Pressure PIP 24 cmH₂O, Pplat 20/ });
 });
 
+it('summarises the first and last values for screen readers', async () => {
+  await renderTrends();
+
+  expect(screen.getByRole('img', { name: /^Trends over the last 26 s: PIP from 19 to 24 cmH₂O/ })).toBeOnTheScreen();
+});
+
 it('names a change and reads the values from before it', async () => {
   await renderTrends();
 
-  selectPreviousChange();
+  pressButton('Previous change');
 
   expect(screen.getByText('PEEP 5 → 10 cmH₂O')).toBeOnTheScreen();
   expect(screen.getByLabelText('Cursor')).toHaveAccessibilityValue({ text: /^20 s ago: Pressure PIP 19/ });
@@ -47,7 +51,7 @@ it('names a change and reads the values from before it', async () => {
 
 it('keeps the cursor on its moment while the axis lengthens', async () => {
   const { session } = await renderTrends();
-  selectPreviousChange();
+  pressButton('Previous change');
 
   act(() => session.advanceTicks(6000));
 
@@ -56,7 +60,7 @@ it('keeps the cursor on its moment while the axis lengthens', async () => {
 
 it('clears the marks and the cursor on reset', async () => {
   const { session } = await renderTrends();
-  selectPreviousChange();
+  pressButton('Previous change');
 
   act(() => session.resetPatient());
 

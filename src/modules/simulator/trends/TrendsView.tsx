@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { TICKS_PER_SECOND, type Simulation } from '@/engine';
 import type { Waveforms } from '@/shared/charts/waveform-scene';
 import { WaveformChart } from '@/shared/charts/WaveformChart';
+import { formatDuration } from '@/shared/format';
 import { usePrefs } from '@/storage';
 
 import { useSessionState } from '../session/SessionProvider';
 import { EventSelector } from './EventSelector';
 import { buildMarkSets, listTrendEvents, type TrendEvent } from './trend-events';
-import { buildTrendLanes, chooseWindowDurationS, formatDuration, summariseTrend } from './trend-lanes';
+import { buildTrendLanes, chooseWindowDurationS } from './trend-lanes';
+import { summarizeTrend } from './trend-summary';
 import { useTrendRecording } from './use-trend-recording';
 
 const SCREEN_READER_STEP_S = 10;
@@ -37,7 +39,7 @@ export function TrendsView(): ReactElement {
     <TrendChart
       lanes={buildTrendLanes(points, buildMarkSets(events), co2Unit)}
       timeAxis={{ startS: -chooseWindowDurationS(points.length), endS: 0, samplesPerSecond: 1 }}
-      summary={summariseTrend(points, co2Unit)}
+      summary={summarizeTrend(points, co2Unit)}
       events={events}
       lastTick={points.at(-1)!.tick}
     />

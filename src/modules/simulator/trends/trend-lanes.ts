@@ -2,21 +2,12 @@ import { TREND_DURATION_S, type MetricKey, type TrendPoint } from '@/engine';
 import type { Lane } from '@/shared/charts/lane';
 import type { MarkSet } from '@/shared/charts/marks';
 import { computeExtent, fitSteppedScale, fitZeroBasedScale, type Scale } from '@/shared/charts/scale';
-import {
-  convertMetric,
-  formatMetric,
-  formatMetricWithUnit,
-  getMetricPrecision,
-  getMetricUnit,
-  METRICS,
-} from '@/shared/format';
+import { convertMetric, getMetricPrecision, getMetricUnit, METRICS } from '@/shared/format';
 import { traceColors } from '@/shared/theme';
 import type { Co2Unit } from '@/storage';
 
 /** The axis lengthens with the recording, which would otherwise be a sliver for its first minutes. */
 const WINDOW_DURATIONS_S = [30, 60, 180, 300];
-
-const SUMMARY_METRICS: MetricKey[] = ['pip', 'pplat', 'vte', 'spo2', 'etco2', 'meanBp'];
 
 /** `span` is always on the scale, so that a trivial change does not fill the lane. */
 type SteppedScaleOptions = { span: [number, number]; step: number };
@@ -79,22 +70,4 @@ export function buildTrendLanes(points: readonly TrendPoint[], markSets: readonl
     createSteppedLane('etco2', ETCO2_SCALES[co2Unit]),
     { ...createSteppedLane('meanBp', MEAN_BP_SCALE), markSets },
   ];
-}
-
-/** The first and last value of each series, for screen readers. */
-export function summariseTrend(points: readonly TrendPoint[], co2Unit: Co2Unit): string {
-  const first = points[0]!.readouts;
-  const last = points.at(-1)!.readouts;
-  const courses = SUMMARY_METRICS.map(
-    (metric) =>
-      `${METRICS[metric].label} from ${formatMetric(metric, first[metric], co2Unit)} to ${formatMetricWithUnit(metric, last[metric], co2Unit)}`,
-  );
-  return `Trends over the last ${formatDuration(points.length)}: ${courses.join(', ')}.`;
-}
-
-/** "45 s", "2 min", "2 min 5 s". */
-export function formatDuration(durationS: number): string {
-  const minutes = Math.floor(durationS / 60);
-  const seconds = durationS % 60;
-  return [minutes > 0 && `${minutes} min`, (seconds > 0 || minutes === 0) && `${seconds} s`].filter(Boolean).join(' ');
 }

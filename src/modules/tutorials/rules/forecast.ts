@@ -1,4 +1,5 @@
 import { settleSimulation, type Readouts, type Scenario } from '@/engine';
+import { runToCompletion } from '@/shared/run-in-slices';
 
 /** Covers the alternation of mandatory and supported breaths at SIMV's lowest rate. */
 const SAMPLED_DURATION_S = 15;
@@ -38,7 +39,6 @@ export function getForecastSteps(scenario: Scenario): Iterator<void, void> {
  */
 export function forecastReadouts(scenario: Scenario): readonly Readouts[] {
   const { steps, readouts } = getOrCreateForecast(scenario);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
+  runToCompletion(steps);
   return readouts;
 }

@@ -1,18 +1,15 @@
 import { getPatient, PATIENTS } from '@/content/patients';
-import { createScenario, loadSimulation, type VentSettings } from '@/engine';
+import { createScenario, type VentSettings } from '@/engine';
+import { loadPatient } from '@test/simulation';
 
 import { sampleBloodGas } from './blood-gas';
 import { buildBloodGasRows, interpretBloodGas } from './blood-gas-report';
 
 const NORMAL_GAS = { tick: 0, ph: 7.4, paco2: 40, pao2: 90, hco3: 24, spo2: 97, fio2: 21, isSettling: false };
 
-function createSimulation(patientId: string, settings: Partial<VentSettings> = {}) {
-  return loadSimulation(createScenario(getPatient(patientId), settings));
-}
-
 function interpretPatient(patientId: string, settings: Partial<VentSettings>) {
   return interpretBloodGas(
-    sampleBloodGas(createSimulation(patientId, settings)),
+    sampleBloodGas(loadPatient(patientId, settings)),
     createScenario(getPatient(patientId)),
     'mmHg',
   );
@@ -63,11 +60,11 @@ it('reports gas pressures, their ranges and the P/F ratio in kPa', () => {
 });
 
 it.each(PATIENTS.map(({ id }) => id))('finds %s settled on default settings', (patientId) => {
-  expect(sampleBloodGas(createSimulation(patientId)).isSettling).toBe(false);
+  expect(sampleBloodGas(loadPatient(patientId)).isSettling).toBe(false);
 });
 
 it.each([0, 10])('marks a sample %d s after a change of FiO2 as settling', (delayS) => {
-  const simulation = createSimulation('healthy-passive');
+  const simulation = loadPatient('healthy-passive');
   simulation.applySettings({ fio2: 1 });
   simulation.advanceSeconds(delayS);
 

@@ -1,8 +1,8 @@
 import { COMPLICATIONS, type BreathControl } from '@/content/complications';
 import { getModeSettingKeys, TICKS_PER_SECOND, type ComplicationType, type MetricKey } from '@/engine';
-import { formatMinutesAndSeconds, listSettingChanges } from '@/shared/format';
+import { formatCount, formatMinutesAndSeconds, listSettingChanges } from '@/shared/format';
 
-import type { Incident, Observation } from './incident';
+import type { Incident, IncidentSnapshot } from './incident';
 
 export type Debrief = {
   performanceText: string;
@@ -35,24 +35,24 @@ const CONTROL_NAMES: Record<BreathControl, string> = {
 };
 
 /** For SIMV, the control of its mandatory breaths. */
-function getBreathControl({ scenario: { settings }, isBackupActive }: Observation): BreathControl {
+function getBreathControl({ scenario: { settings }, isBackupActive }: IncidentSnapshot): BreathControl {
   if (settings.mode === 'PRVC') return 'adaptive';
   return isBackupActive || getModeSettingKeys(settings).includes('tidalVolumeMl') ? 'volume' : 'pressure';
 }
 
 function describeAttempts(wrongTreatmentCount: number): string {
   if (wrongTreatmentCount === 0) return 'at the first attempt';
-  return `after ${wrongTreatmentCount} wrong ${wrongTreatmentCount === 1 ? 'choice' : 'choices'}`;
+  return `after ${formatCount(wrongTreatmentCount, 'wrong choice')}`;
 }
 
-function findCaveat(onset: Observation, treatment: Observation, durationS: number): string | null {
+function findCaveat(onset: IncidentSnapshot, treatment: IncidentSnapshot, durationS: number): string | null {
   if (listSettingChanges(onset.scenario.settings, treatment.scenario.settings).length > 0) {
     return 'You changed the settings before treating, which also moved these numbers.';
   }
   return durationS < SIGNS_DEVELOPED_S ? 'You treated it before all the numbers had time to change.' : null;
 }
 
-export function buildDebrief({ type, onset, wrongTreatmentCount }: Incident, treatment: Observation): Debrief {
+export function buildDebrief({ type, onset, wrongTreatmentCount }: Incident, treatment: IncidentSnapshot): Debrief {
   const durationS = Math.round((treatment.tick - onset.tick) / TICKS_PER_SECOND);
   const control = getBreathControl(treatment);
   return {

@@ -1,13 +1,6 @@
-import { getPatient, PATIENTS } from '@/content/patients';
-import {
-  COMPLICATION_TYPES,
-  createScenario,
-  getTreatment,
-  loadSimulation,
-  TREATMENT_TYPES,
-  type ComplicationType,
-  type VentSettings,
-} from '@/engine';
+import { PATIENTS } from '@/content/patients';
+import { COMPLICATION_TYPES, getTreatment, TREATMENT_TYPES, type ComplicationType, type VentSettings } from '@/engine';
+import { loadPatient } from '@test/simulation';
 
 import { examinePatient, explainWrongTreatment } from './examination';
 
@@ -16,7 +9,7 @@ function createSimulation(
   complication: ComplicationType | null,
   settings: Partial<VentSettings> = {},
 ) {
-  const simulation = loadSimulation(createScenario(getPatient(patientId), settings));
+  const simulation = loadPatient(patientId, settings);
   if (complication) simulation.startComplication(complication);
   simulation.advanceSeconds(20);
   return simulation;
@@ -67,7 +60,7 @@ it('finds a still chest in apnoea', () => {
 it.each([
   [30, /easing/],
   [70, /Clear/],
-])('hears, %d s after a bronchodilator, %s', (delayS, expected) => {
+])('reports breath sounds %d s after a bronchodilator as %s', (delayS, expected) => {
   const simulation = createSimulation('healthy-passive', 'bronchospasm');
   simulation.applyTreatment('bronchodilator');
   simulation.advanceSeconds(delayS);

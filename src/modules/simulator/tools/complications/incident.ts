@@ -1,6 +1,6 @@
 import { COMPLICATION_TYPES, getTreatment, type ComplicationType, type SimState, type TreatmentType } from '@/engine';
 
-export type Observation = Pick<SimState, 'tick' | 'scenario' | 'readouts' | 'isBackupActive'>;
+export type IncidentSnapshot = Pick<SimState, 'tick' | 'scenario' | 'readouts' | 'isBackupActive'>;
 
 /** The course of one complication, for its debrief. */
 export type Incident = Readonly<{
@@ -8,13 +8,13 @@ export type Incident = Readonly<{
   /** The learner chose it by name, so its name may be shown before it is treated. */
   isNamed: boolean;
   /** The state just before it began. */
-  onset: Observation;
+  onset: IncidentSnapshot;
   /** The state just before the right treatment. Null until then. */
-  treatment: Observation | null;
+  treatment: IncidentSnapshot | null;
   wrongTreatmentCount: number;
 }>;
 
-export function captureObservation({ tick, scenario, readouts, isBackupActive }: SimState): Observation {
+export function captureIncidentSnapshot({ tick, scenario, readouts, isBackupActive }: SimState): IncidentSnapshot {
   return { tick, scenario, readouts, isBackupActive };
 }
 
@@ -22,7 +22,7 @@ export function captureObservation({ tick, scenario, readouts, isBackupActive }:
 export function recordTreatment(incident: Incident, treatment: TreatmentType, snapshot: SimState): Incident {
   if (incident.treatment !== null) return incident;
   return treatment === getTreatment(incident.type)
-    ? { ...incident, treatment: captureObservation(snapshot) }
+    ? { ...incident, treatment: captureIncidentSnapshot(snapshot) }
     : { ...incident, wrongTreatmentCount: incident.wrongTreatmentCount + 1 };
 }
 

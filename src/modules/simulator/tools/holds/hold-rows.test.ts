@@ -1,10 +1,11 @@
-import { getPatient, PATIENTS } from '@/content/patients';
-import { createScenario, loadSimulation, VENT_MODES, type HoldKind, type VentSettings } from '@/engine';
+import { PATIENTS } from '@/content/patients';
+import { VENT_MODES, type HoldKind, type VentSettings } from '@/engine';
+import { loadPatient } from '@test/simulation';
 
 import { buildHoldRows } from './hold-rows';
 
 function measureHold(patientId: string, kind: HoldKind, settings: Partial<VentSettings> = {}) {
-  const simulation = loadSimulation(createScenario(getPatient(patientId), settings));
+  const simulation = loadPatient(patientId, settings);
   simulation.requestHold(kind);
   simulation.advanceSeconds(30);
   return buildHoldRows(simulation.getState().holdResults[kind]!);

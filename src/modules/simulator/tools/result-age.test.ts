@@ -1,0 +1,13 @@
+import { createSession } from '@test/create-session';
+
+import { describeResultAge } from './result-age';
+
+it.each([
+  [5, 'Just now'],
+  [35, '30 s ago'],
+  [130, '2 min ago'],
+])('gives the age of a result after %d s as "%s"', (ageS, expected) => {
+  const { snapshot } = createSession().getState();
+
+  expect(describeResultAge(snapshot.tick - ageS * 100, snapshot)).toBe(expected);
+});
