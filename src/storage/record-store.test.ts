@@ -111,3 +111,13 @@ it('lists an attempt left inProgress by an earlier run as abandoned', async () =
 
   expect(await relaunchedStore.listAttempts()).toEqual([{ ...attempt, status: 'abandoned' }]);
 });
+
+it('lets timers run before a list is validated', async () => {
+  await store.savePreset(createPreset());
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+
+  await store.listPresets();
+
+  expect(onTimeout).toHaveBeenCalled();
+});

@@ -1,9 +1,24 @@
+import { runInSlices } from '@/shared/run-in-slices';
+
 import { executeStatement, type Database, type SqlParameter, type SqlRow } from './database';
 import { migrateDatabase } from './migrations';
 import { abandonIfInProgress } from './records';
 import { parseAttemptRow, parsePresetRow, serializeAttempt, serializePreset } from './rows';
 import type { RecordStore } from './store';
 import { rethrowWriteError } from './write-errors';
+
+type RowParser<Item> = (row: SqlRow) => Item | undefined;
+
+/** Yields after each row, because validating a thousand at once would stall the live traces. */
+function* parseRows<Item>(rows: readonly SqlRow[], parseRow: RowParser<Item>): Generator<void, Item[]> {
+  const items: Item[] = [];
+  for (const row of rows) {
+    const item = parseRow(row);
+    if (item !== undefined) items.push(item);
+    yield;
+  }
+  return items;
+}
 
 /** Opens and migrates the database on first use. A step that fails is retried on the next use. */
 export function createRecordStore(openDatabase: () => Promise<Database>): RecordStore {
@@ -24,9 +39,9 @@ export function createRecordStore(openDatabase: () => Promise<Database>): Record
     return result;
   }
 
-  async function readRecords<Item>(sql: string, parseRow: (row: SqlRow) => Item | undefined): Promise<Item[]> {
+  async function readRecords<Item>(sql: string, parseRow: RowParser<Item>): Promise<Item[]> {
     const rows = await enqueueOperation((database) => database.getAllAsync(sql));
-    return rows.map(parseRow).filter((item) => item !== undefined);
+    return new Promise((resolve) => runInSlices(parseRows(rows, parseRow), resolve));
   }
 
   function executeWrite(sql: string, parameters: SqlParameter[]): Promise<void> {
