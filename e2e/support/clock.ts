@@ -66,3 +66,9 @@ export async function advanceTime(page: Page, durationS: number) {
     await new Promise(requestAnimationFrame);
   });
 }
+
+/** Stops the flow of real time, after a jump that the app treats as a stall. `page.clock.resume` restarts it. */
+export async function pauseClock(page: Page) {
+  // `pauseAt` rejects a time that has passed by the time the call arrives.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+}
