@@ -1,5 +1,7 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
 import type { Store } from '@/storage';
-import { createDeviceStore } from '@/storage/device-store';
+import { createDeviceStore, DATABASE_NAME } from '@/storage/device-store';
 import { createFakeStore, type FakeFailure, type FakeStoreOptions } from '@test/fake-store';
 
 declare global {
@@ -8,6 +10,7 @@ declare global {
     store: Store;
     /** Read once at start-up. It carries initial rows, which are too large for a URL. */
     fakeStoreOptions?: FakeStoreOptions;
+    executeSql: typeof executeSql;
   }
 }
 
@@ -21,4 +24,10 @@ export function createPreviewStore(query: URLSearchParams): Store {
   const store = createFakeStore({ delayMs: Number(query.get('delayMs')), ...window.fakeStoreOptions });
   for (const failure of query.getAll('failNext')) store.failNext(failure as FakeFailure);
   return store;
+}
+
+/** Runs `sql` on the real store's database, which seeds thousands of rows far faster than one write for each. */
+export async function executeSql(sql: string): Promise<void> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  await database.execAsync(sql);
 }

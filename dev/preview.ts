@@ -8,7 +8,7 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 
 import { installAccessibilityStandIns } from './preview-accessibility';
-import { createPreviewStore } from './preview-store';
+import { createPreviewStore, executeSql } from './preview-store';
 
 /** `?appVersion=2.0.0` simulates an update. `createPreviewStore` describes the other query parameters. */
 async function startPreview(): Promise<void> {
@@ -16,6 +16,7 @@ async function startPreview(): Promise<void> {
   const store = createPreviewStore(query);
   const appVersion = query.get('appVersion') ?? Constants.expoConfig!.version!;
   window.store = store;
+  window.executeSql = executeSql;
   installAccessibilityStandIns();
 
   // Skia binds to the global CanvasKit when its module is evaluated, so the app is imported afterwards.

@@ -5,7 +5,7 @@ import { createPrefsStore } from './prefs-store';
 import { createRecordStore } from './record-store';
 import type { Store } from './store';
 
-const DATABASE_NAME = 'bellows.db';
+export const DATABASE_NAME = 'bellows.db';
 
 export function createDeviceStore(): Store {
   return { ...createRecordStore(() => openDatabaseAsync(DATABASE_NAME)), ...createPrefsStore(AsyncStorage) };
