@@ -2,11 +2,11 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { format, resolveConfig } from 'prettier';
+import sharp from 'sharp';
 
 import { TOPICS } from '@/content/topics';
 
 import { buildDiagram, DIAGRAM_DEFINITIONS, type Drawing } from './diagrams';
-import { encodeIndexedPng } from './diagrams/indexed-png';
 import { renderScene } from './render-scene';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/diagrams');
@@ -16,8 +16,10 @@ const PIXEL_RATIO = 3;
 /** Writes the PNG and returns the source of its registry entry. */
 async function writeImage(fileName: string, { scene, size }: Drawing): Promise<string> {
   const image = await renderScene(scene, size, PIXEL_RATIO);
-  const png = encodeIndexedPng(image.readPixels() as Uint8Array, image.width(), image.height());
-  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), png);
+  // Skia writes only true colour, at about four times the size of a palette image.
+  await sharp(image.encodeToBytes())
+    .png({ palette: true, dither: 0, compressionLevel: 9 })
+    .toFile(path.join(OUTPUT_DIRECTORY, fileName));
   return `{ source: require('../../../assets/diagrams/${fileName}'), width: ${size.width}, height: ${size.height} }`;
 }
 
