@@ -83,7 +83,10 @@ export function CompareScreen(): ReactElement {
           surveySource={scenarios.A}
           onChangeTab={setTab}
           onSelectSurveyScenario={(B) => loadPair({ A: scenarios.A, B })}
-          style={[styles.panel, isTablet && !isLandscape && tab === 'survey' && styles.tabletSurveyPanel]}
+          style={[
+            isLandscape ? styles.landscapePanel : styles.portraitPanel,
+            isTablet && !isLandscape && tab === 'survey' && styles.tabletSurveyPanel,
+          ]}
         />
         {hasDetails && (
           <View style={[styles.details, isLandscape ? styles.landscapeDetails : styles.portraitDetails]}>
@@ -111,9 +114,11 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: space.sm, padding: space.sm },
   landscapeBody: { flexDirection: 'row' },
   sideCards: { flexDirection: 'row', gap: space.sm },
-  panel: { flex: 4, minHeight: 240 },
-  tabletSurveyPanel: { flex: 9 },
+  // The basis is the minimum height. Yoga would add the flexible share on top of a `minHeight`.
+  portraitPanel: { flexGrow: 4, flexBasis: 240 },
+  tabletSurveyPanel: { flexGrow: 9, flexBasis: 540 },
+  landscapePanel: { flex: 1 },
   details: { gap: space.sm },
-  portraitDetails: { flex: 5, maxHeight: 520 },
+  portraitDetails: { flexGrow: 5, flexShrink: 1, flexBasis: 300, maxHeight: 520 },
   landscapeDetails: { width: '46%', minWidth: 344, maxWidth: 400 },
 });

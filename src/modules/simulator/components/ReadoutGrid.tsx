@@ -42,7 +42,7 @@ export function ReadoutGrid({ isDense }: { isDense: boolean }): ReactElement {
 const styles = StyleSheet.create({
   grid: { gap: 1, paddingHorizontal: space.xs, paddingBottom: 2 },
   row: { flexDirection: 'row', gap: 1 },
-  // Fits "Auto-PEEP" and two digits on one line.
-  lastColumn: { minWidth: 97 },
+  // Fits "Auto-PEEP" and two digits on one line. Yoga would add the flexible share on top of a `minWidth`.
+  lastColumn: { flex: 1.24 },
   dividedRow: { marginTop: 1, paddingTop: 2, borderTopWidth: 1, borderTopColor: panelColors.grid },
 });
