@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { fontScaleLimits } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
 
 import type { Label } from './scene';
@@ -8,9 +9,6 @@ import type { Label } from './scene';
 /** A label is aligned within a box larger than any text, which avoids measuring it. */
 const BOX_HEIGHT = 24;
 const CENTERED_BOX_WIDTH = 64;
-
-/** Beyond this, a lane's title meets its readings on a 360 pt phone. */
-const MAX_FONT_SCALE = 1.15;
 
 const BOX_STYLES: Record<Label['align'], (x: number) => ViewStyle> = {
   left: (x) => ({ left: x, right: 0, alignItems: 'flex-start' }),
@@ -24,9 +22,9 @@ export function ChartLabels({ labels }: { labels: readonly Label[] }): ReactElem
     <View aria-hidden style={styles.layer}>
       {labels.map(({ x, y, align, spans }, labelIndex) => (
         <View key={labelIndex} style={[styles.box, BOX_STYLES[align](x), { top: y - BOX_HEIGHT / 2 }]}>
-          <Typography variant={spans.at(-1)?.variant} numberOfLines={1} maxFontScale={MAX_FONT_SCALE}>
+          <Typography variant={spans.at(-1)?.variant} numberOfLines={1} maxFontScale={fontScaleLimits.dense}>
             {spans.map(({ text, ...spanStyle }, spanIndex) => (
-              <Typography key={spanIndex} {...spanStyle} maxFontScale={MAX_FONT_SCALE} style={styles.span}>
+              <Typography key={spanIndex} {...spanStyle} maxFontScale={fontScaleLimits.dense} style={styles.span}>
                 {text}
               </Typography>
             ))}

@@ -42,5 +42,14 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
-/** Largest system font scale that text follows: `compact` in controls and instruments, `reading` in flowing text. */
-export const fontScaleLimits = { compact: 1.3, reading: 2 } as const;
+/** The largest system font scale that each kind of text follows. */
+export const fontScaleLimits = {
+  /** Chart labels, and rows of five or six slots, which are full at this scale on a 360 pt phone. */
+  dense: 1.15,
+  /** Controls and instruments. */
+  compact: 1.3,
+  /** Page titles, whose longest words fill a 360 pt phone at this scale. */
+  title: 1.5,
+  /** Flowing text. */
+  reading: 2,
+} as const;

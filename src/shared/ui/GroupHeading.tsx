@@ -31,6 +31,7 @@ export function GroupHeading({ title, detail, action, style }: GroupHeadingProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
+  // With large text, the detail or action wraps below the title.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

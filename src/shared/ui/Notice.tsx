@@ -17,10 +17,20 @@ type NoticeProps = {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** Pass `fontScaleLimits.compact` where the notice is pinned over scrolling content. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Notice({ message, title, tone = 'neutral', icon, action, style }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  maxFontScale,
+  style,
+}: NoticeProps): ReactElement {
   const { text, fill } = toneColors[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? message : null);
@@ -28,9 +38,15 @@ export function Notice({ message, title, tone = 'neutral', icon, action, style }
   return (
     <View style={[styles.notice, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={20} color={text} />}
-      <Typography role={isError ? 'alert' : undefined} variant="detail" color={text} style={styles.message}>
+      <Typography
+        role={isError ? 'alert' : undefined}
+        variant="detail"
+        color={text}
+        maxFontScale={maxFontScale}
+        style={styles.message}
+      >
         {title ? (
-          <Typography variant="detailStrong" color={text}>
+          <Typography variant="detailStrong" color={text} maxFontScale={maxFontScale}>
             {title}{' '}
           </Typography>
         ) : null}

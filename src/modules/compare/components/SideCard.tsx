@@ -32,7 +32,8 @@ export function SideCard({ side, scenario, isEditing, onPress }: SideCardProps):
             {side}
           </Typography>
         </View>
-        <FittedText variant="detailStrong" numberOfLines={2}>
+        {/* Given two lines, a single long word would break instead of shrinking. */}
+        <FittedText variant="detailStrong" numberOfLines={shortName.includes(' ') ? 2 : 1}>
           {shortName}
         </FittedText>
       </View>

@@ -7,12 +7,12 @@ import { Card } from '@/shared/ui/Card';
 import { Notice } from '@/shared/ui/Notice';
 import { RowGroup } from '@/shared/ui/RowGroup';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 
 import { preventNumberBreaks } from '../prevent-number-breaks';
 import { DiagramFigure } from './DiagramFigure';
 import { ItemList } from './ItemList';
 import { TitledSection } from './TitledSection';
-import { useIsTextLarge } from './use-is-text-large';
 
 export function ArticleSection({ section }: { section: TopicSection }): ReactElement {
   if (section.type === 'warning')

@@ -8,8 +8,7 @@ import { colors, panelColors, radii, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { Typography } from '@/shared/ui/Typography';
-
-import { useIsTextLarge } from './use-is-text-large';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 
 type TopicCardProps = { topic: LearnTopic; onPress: () => void; style?: StyleProp<ViewStyle> };
 

@@ -7,6 +7,7 @@ import { Icon } from '@/shared/ui/Icon';
 import { SwipeToDeleteRow } from '@/shared/ui/SwipeToDeleteRow';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 import type { Attempt } from '@/storage';
 
 import { formatAttemptDate } from '../attempt-date';
@@ -27,6 +28,8 @@ export function AttemptRow({ attempt, now, isFirst, isLast, onOpen, onDelete }: 
   const title = getAttemptTitle(attempt);
   const date = formatAttemptDate(attempt.startedAt, now);
   const { badgeLabel, description, tone } = describeAttemptResult(attempt);
+  const badge = <Badge label={badgeLabel} tone={tone} />;
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={[styles.cardSegment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
@@ -41,8 +44,9 @@ export function AttemptRow({ attempt, now, isFirst, isLast, onOpen, onDelete }: 
             <Typography variant="caption" color={colors.textSecondary}>
               {date}
             </Typography>
+            {isTextLarge && badge}
           </View>
-          <Badge label={badgeLabel} tone={tone} />
+          {!isTextLarge && badge}
           <Icon name="chevron-right" size={20} color={colors.textSecondary} />
         </Touchable>
       </SwipeToDeleteRow>
@@ -69,5 +73,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.border },
-  text: { flex: 1, gap: 2, marginRight: space.xs },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2, marginRight: space.xs },
 });

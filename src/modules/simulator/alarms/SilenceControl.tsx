@@ -39,6 +39,6 @@ export function SilenceControl({ color }: { color: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  control: { width: 64, alignItems: 'center', justifyContent: 'center' },
+  control: { width: 64, paddingHorizontal: 6, alignItems: 'center', justifyContent: 'center' },
   label: { fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type Insets, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
-import { space, traceColors, type TextVariant } from '@/shared/theme';
+import { fontScaleLimits, space, traceColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Touchable } from '@/shared/ui/Touchable';
 
@@ -51,6 +51,8 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
     accessibilityLabel,
   } = useReadout(metric);
   const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
+  const labelProps = { color: labelColor, maxFontScale: fontScaleLimits.dense };
+  const maxValueScale = variant === 'regular' ? fontScaleLimits.compact : fontScaleLimits.dense;
 
   return (
     <Touchable
@@ -60,21 +62,21 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
       onPress={() => session.setExplainedMetric(metric)}
       style={[styles.readout, frame, { backgroundColor }, style]}
     >
-      <FittedText variant={labelVariant} color={labelColor}>
+      <FittedText variant={labelVariant} {...labelProps}>
         {isEstimated ? `${label} est.` : label}
       </FittedText>
       <View style={styles.valueRow}>
-        <FittedText variant={valueVariant} color={valueColor} style={styles.value}>
+        <FittedText variant={valueVariant} color={valueColor} maxFontScale={maxValueScale} style={styles.value}>
           {text}
         </FittedText>
         <View style={[styles.suffixes, patientRateBpm !== null && styles.stackedSuffixes]}>
           {patientRateBpm !== null && (
-            <FittedText variant="axis" color={traceColors.effort}>
+            <FittedText variant="axis" {...labelProps} color={traceColors.effort}>
               pt {patientRateBpm}
             </FittedText>
           )}
           {variant === 'regular' && (
-            <FittedText variant="axis" color={labelColor}>
+            <FittedText variant="axis" {...labelProps}>
               {unit}
             </FittedText>
           )}

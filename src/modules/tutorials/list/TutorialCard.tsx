@@ -9,6 +9,7 @@ import { Card } from '@/shared/ui/Card';
 import { Icon } from '@/shared/ui/Icon';
 import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 
 import { getTutorialNumber } from '../course-order';
 
@@ -30,6 +31,7 @@ type TutorialCardProps = {
 };
 
 export function TutorialCard({ tutorial, status, bestScore, onOpen }: TutorialCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isCompleted = status === 'completed';
   const badge = STATUS_BADGES[status];
   const subtitle = `${getPatient(tutorial.patientId).shortName} · ${getTutorialMode(tutorial)}`;
@@ -41,7 +43,7 @@ export function TutorialCard({ tutorial, status, bestScore, onOpen }: TutorialCa
       onPress={() => onOpen(tutorial)}
       style={styles.card}
     >
-      <View style={styles.row}>
+      <View style={isTextLarge ? styles.stack : styles.row}>
         <View style={[styles.numberTile, isCompleted && styles.completedTile]}>
           <Typography
             variant="bodyStrong"
@@ -51,13 +53,13 @@ export function TutorialCard({ tutorial, status, bestScore, onOpen }: TutorialCa
             {getTutorialNumber(tutorial)}
           </Typography>
         </View>
-        <View style={styles.fill}>
+        <View style={!isTextLarge && styles.fill}>
           <Typography variant="bodyStrong">{tutorial.title}</Typography>
           <Typography variant="caption" color={colors.textSecondary}>
             {subtitle}
           </Typography>
         </View>
-        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+        {!isTextLarge && <Icon name="chevron-right" size={20} color={colors.textSecondary} />}
       </View>
       <View style={styles.row}>
         <Badge {...badge} />
@@ -73,6 +75,7 @@ export function TutorialCard({ tutorial, status, bestScore, onOpen }: TutorialCa
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { gap: space.xs },
   fill: { flex: 1 },
   numberTile: {
     width: 40,

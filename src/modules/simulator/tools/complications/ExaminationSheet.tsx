@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { TREATMENTS } from '@/content/complications';
 import { TREATMENT_TYPES, type TreatmentType } from '@/engine';
 import { appendUnit } from '@/shared/format';
-import { space } from '@/shared/theme';
+import { fontScaleLimits, space } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 
@@ -36,7 +36,9 @@ export function ExaminationSheet({ isTutorial }: { isTutorial: boolean }): React
   const rejection = useSessionState(
     ({ snapshot }) => latestWrongTreatment && explainWrongTreatment(latestWrongTreatment, snapshot),
   );
-  const prompt = <Notice tone="accent" message={isTutorial ? TUTORIAL_PROMPT : PROMPT} />;
+  const prompt = (
+    <Notice tone="accent" message={isTutorial ? TUTORIAL_PROMPT : PROMPT} maxFontScale={fontScaleLimits.compact} />
+  );
   // The prompt reserves the rejection's space, or a wrong choice would move another button under the finger.
   // In landscape the sheet is already at full height, and a pinned prompt would hide the treatments.
   const isPromptPinned = useWorkspaceLayout() !== 'landscapePhone';
@@ -62,7 +64,7 @@ export function ExaminationSheet({ isTutorial }: { isTutorial: boolean }): React
         rejection === undefined ? (
           isPromptPinned && prompt
         ) : (
-          <Notice tone="error" title="No change." message={rejection} />
+          <Notice tone="error" title="No change." message={rejection} maxFontScale={fontScaleLimits.compact} />
         )
       }
     >
@@ -102,5 +104,5 @@ function FindingList(): ReactElement {
 
 const styles = StyleSheet.create({
   treatments: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
-  treatment: { flexGrow: 1, flexBasis: 150, paddingHorizontal: space.md, paddingVertical: 2 },
+  treatment: { flexGrow: 1, flexBasis: 150, paddingHorizontal: 6, paddingVertical: 2 },
 });
