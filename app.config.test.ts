@@ -27,8 +27,8 @@ describe('release configuration', () => {
     release = introspectConfig();
   });
 
-  it('requests only the VIBRATE permission', () => {
-    expect(listPermissions(release.androidManifest, 'requested')).toEqual(['VIBRATE']);
+  it('requests no permission', () => {
+    expect(listPermissions(release.androidManifest, 'requested')).toEqual([]);
   });
 
   it.each(['INTERNET', 'ACCESS_NETWORK_STATE', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(

@@ -1,11 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { selectionAsync } from 'expo-haptics';
+import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { Stepper } from './Stepper';
 
-jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 
 function RateStepper() {
   const [rateBpm, setRateBpm] = useState(10);
@@ -49,7 +53,7 @@ it('repeats from the latest value while held, with haptic feedback for each step
   advanceRepeats(3);
 
   expect(screen.getByText('14')).toBeOnTheScreen();
-  expect(selectionAsync).toHaveBeenCalledTimes(4);
+  expect(Platform.select({ ios: selectionAsync, android: performAndroidHapticsAsync })).toHaveBeenCalledTimes(4);
 });
 
 it('stops repeating on release', () => {

@@ -1,6 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { colors, radii } from '@/shared/theme';
 
@@ -24,7 +24,8 @@ export function StepperButton({ icon, label, valueText, disabled, onStep }: Step
   if (disabled && isRepeating) setIsRepeating(false);
 
   function applyStep(): void {
-    void selectionAsync();
+    // On Android `selectionAsync` runs the vibration motor for 50 ms, which needs the VIBRATE permission.
+    void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync());
     onStep();
   }
 
