@@ -47,7 +47,7 @@ function findInvalidText(page: Page) {
       Array.from(document.querySelectorAll(`[${name}]`), (element) => element.getAttribute(name)),
     );
     const text = [document.body.innerText, ...attributeValues].join('\n');
-    return text.split('\n').find((line) => /NaN|undefined|Infinity|\bnull\b|\[object|Something went wrong/.test(line));
+    return text.split('\n').find((line) => /NaN|undefined|Infinity|\bnull\b|\[object|Bellows had to stop/.test(line));
   });
 }
 
