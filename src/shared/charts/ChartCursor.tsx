@@ -1,10 +1,11 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/engine';
 import { panelColors } from '@/shared/theme';
+import { createAdjustableProps } from '@/shared/ui/adjustable-props';
 
 import { ChartLabels } from './ChartLabels';
 import type { Lane, Series } from './lane';
@@ -26,8 +27,6 @@ export type Cursor = {
 
 type LaidOutLanes = { lanes: readonly Lane[]; layout: WaveformLayout };
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 const LINE_WIDTH = 1.5;
 const LINE_OVERHANG = 2;
 
@@ -40,23 +39,15 @@ export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: 
     transform: [{ translateX: plotLeft + displayedIndex.get() * sampleSpacing }],
   }));
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    onChange(clamp(index + (nativeEvent.actionName === 'increment' ? step : -step), 0, lastIndex));
-  }
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        // On iOS, role="slider" lacks the adjustable trait.
-        accessibilityRole="adjustable"
+        {...createAdjustableProps((direction) => onChange(clamp(index + direction * step, 0, lastIndex)))}
         aria-label="Cursor"
         aria-valuemin={0}
         aria-valuemax={lastIndex}
         aria-valuenow={index}
         aria-valuetext={`${timeText}: ${describeReadings(lanes, index)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         style={StyleSheet.absoluteFill}
       >
         <ChartLabels labels={buildReadingLabels(lanes, layout, index)} />

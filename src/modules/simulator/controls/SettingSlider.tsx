@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { NumericRange } from '@/engine';
 import { snapToStep } from '@/shared/format';
 import { colors, MIN_TOUCH_TARGET } from '@/shared/theme';
+import { createAdjustableProps } from '@/shared/ui/adjustable-props';
 import type { StepDirection } from '@/shared/ui/Stepper';
 
 /** The slider treats a `value` of 0 as absent and holds 32-bit floats on iOS, so it counts whole steps from 1. */
 const FIRST_POSITION = 1;
-
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type SettingSliderProps = {
   label: string;
@@ -48,15 +47,11 @@ export function SettingSlider({
   // The wrapper is the accessible element: an adjustment of the native slider does not end in onSlidingComplete.
   return (
     <View
-      accessible
-      // role="slider" does not set the trait that VoiceOver needs for its adjustment gesture.
-      accessibilityRole="adjustable"
+      {...createAdjustableProps(onStep)}
       aria-label={label}
       // No minimum or maximum: TalkBack would add the thumb's position as a percentage, which passes for an FiO₂.
       aria-valuenow={convertToPosition(value)}
       aria-valuetext={valueText}
-      accessibilityActions={ADJUSTMENT_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)}
     >
       <View aria-hidden>
         <Slider
