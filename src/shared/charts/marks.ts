@@ -1,4 +1,5 @@
 import { clamp } from '@/engine';
+import { panelColors } from '@/shared/theme';
 
 import { projectX, type Plot } from './plot';
 import { TRACE_WIDTH, type Point, type Shape, type TextSpan } from './scene';
@@ -26,8 +27,12 @@ const MARK_OUTLINES: Record<MarkSymbol, [x: number, y: number][][]> = {
 
 const EM_SPACE = '\u2003';
 
-export function createMarkLegendSpan({ name, symbol, color }: MarkSet): TextSpan {
-  return { text: `${EM_SPACE}${MARK_GLYPHS[symbol]} ${name}`, color, variant: 'axis' };
+/** Only the glyph has the mark's colour: a bright "Missed effort" would read as a finding. */
+export function createMarkKeySpans({ name, symbol, color }: MarkSet): TextSpan[] {
+  return [
+    { text: `${EM_SPACE}${MARK_GLYPHS[symbol]}`, color, variant: 'axis' },
+    { text: ` ${name}`, color: panelColors.label, variant: 'axis' },
+  ];
 }
 
 export function buildMarkShapes({ symbol, color, indexes }: MarkSet, plot: Plot): Shape[] {

@@ -1,7 +1,7 @@
 import { panelColors, type TextVariant } from '@/shared/theme';
 
 import type { Lane, SeriesStyle } from './lane';
-import { createMarkLegendSpan, MARK_ROW_HEIGHT } from './marks';
+import { createMarkKeySpans, MARK_ROW_HEIGHT } from './marks';
 import { buildValueAxis, PLOT_RIGHT_MARGIN, VALUE_AXIS_WIDTH, type Plot } from './plot';
 import { mergeScenes, type Scene, type Size, type TextSpan } from './scene';
 import { buildTimeAxis, countAxisSamples, TIME_AXIS_HEIGHT, type TimeAxis } from './time-axis';
@@ -69,5 +69,5 @@ function createTitleSpans({ title, unit, color }: Lane<SeriesStyle>, style: Titl
 /** The key to a lane's marks follows the title just beneath them, or for the last lane its own title. */
 function createMarkLegendSpans(lanes: readonly Lane<SeriesStyle>[], laneIndex: number): TextSpan[] {
   const markedLanes = [lanes[laneIndex - 1], laneIndex === lanes.length - 1 ? lanes[laneIndex] : undefined];
-  return markedLanes.flatMap((lane) => lane?.markSets ?? []).map(createMarkLegendSpan);
+  return markedLanes.flatMap((lane) => lane?.markSets ?? []).flatMap(createMarkKeySpans);
 }

@@ -64,7 +64,7 @@ export function ProgressScreen(): ReactElement {
   const header = (
     <>
       <View style={styles.title}>
-        <PageTitle title="Progress" subtitle="Kept on this device. Bellows sends nothing." />
+        <PageTitle title="Progress" subtitle="Your scores, kept on this device." />
       </View>
       {attempts.length > 0 && (
         <>

@@ -5,6 +5,7 @@ import { fontScaleLimits, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/s
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Typography } from '@/shared/ui/Typography';
+import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 import { usePrefs, useUpdatePrefs } from '@/storage';
 
 import { useVentilatorNotice } from '../alarms/use-ventilator-notice';
@@ -16,8 +17,10 @@ export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner
   const updatePrefs = useUpdatePrefs();
   const hasAlarm = useSessionState(({ snapshot }) => snapshot.activeAlarms.length > 0);
   const notice = useVentilatorNotice();
+  const bannerHeight = useScaledHeight(MIN_TOUCH_TARGET);
+  const isOverBanner = placement === 'overBanner';
   const isBannerIdle = !hasAlarm && !notice;
-  if (isSimulatorTipDismissed || (placement === 'overBanner' && !isBannerIdle)) return null;
+  if (isSimulatorTipDismissed || (isOverBanner && !isBannerIdle)) return null;
 
   function dismissTip(): void {
     // After a failed write the tip stays hidden until the next launch, which needs no message.
@@ -26,7 +29,7 @@ export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner
 
   const color = toneColors.accent.text;
   return (
-    <View style={[styles.tip, styles[placement]]}>
+    <View style={[styles.tip, styles[placement], isOverBanner && { height: bannerHeight }]}>
       <Icon name="gesture-tap" size={18} color={color} />
       <Typography variant="captionStrong" color={color} maxFontScale={fontScaleLimits.compact} style={styles.text}>
         Try it: change a setting, watch the traces.
@@ -55,7 +58,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     width: '100%',
-    minHeight: MIN_TOUCH_TARGET,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },

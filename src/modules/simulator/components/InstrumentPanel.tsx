@@ -8,6 +8,7 @@ import { AlarmBanner } from '../alarms/AlarmBanner';
 import type { PanelTab } from '../session/session';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { BedsideMonitor } from '../traces/BedsideMonitor';
+import { hasRoomBesideLanes } from '../traces/frozen/frozen-arrangement';
 import { VentilatorTraces } from '../traces/VentilatorTraces';
 import { TrendsView } from '../trends/TrendsView';
 import { chooseReadoutDensity } from './readout-density';
@@ -35,13 +36,14 @@ export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): Re
   const view = useSessionState((state) => state.view);
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
-  const [instrumentsHeight, setInstrumentsHeight] = useState(Infinity);
+  const [instrumentsSize, setInstrumentsSize] = useState({ width: 0, height: Infinity });
   const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
-  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? 'frozen' : tab, instrumentsHeight);
+  const frozenContent = hasRoomBesideLanes(instrumentsSize) ? 'wideFrozen' : 'frozen';
+  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? frozenContent : tab, instrumentsSize.height);
 
   function measureInstruments({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that the navigator hides measures zero.
-    if (layout.height > 0) setInstrumentsHeight(layout.height);
+    if (layout.height > 0) setInstrumentsSize(layout);
   }
 
   return (

@@ -172,6 +172,29 @@ it('shows waveforms with loops, and a row for each setting, on a tablet', async 
   expect(screen.getAllByRole('adjustable')).toHaveLength(6);
 });
 
+it('keeps the settings in view while Tools is open on a tablet', async () => {
+  setWindowSize(820, 1180);
+  await renderWithSession(<SimulatorWorkspace />);
+
+  pressButton('Tools');
+
+  expect(screen.getByRole('button', { name: 'Blood gas' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'VCV' })).toBeOnTheScreen();
+});
+
+it('uncovers the alarm banner of a short phone when an alarm starts', async () => {
+  setWindowSize(360, 640);
+  const { session } = await renderWithSession(<SimulatorWorkspace />);
+  expect(screen.getByText(/^Try it/)).toBeOnTheScreen();
+
+  act(() => {
+    session.startComplication('disconnection');
+    session.advanceTicks(100);
+  });
+
+  expect(screen.queryByText(/^Try it/)).toBeNull();
+});
+
 it('stores the dismissal of the first-visit tip', async () => {
   const { store } = await renderWithSession(<SimulatorWorkspace />);
 

@@ -94,6 +94,6 @@ const styles = StyleSheet.create({
   // The panel takes the height that the controls leave. Only at this minimum, as with large text, do they scroll.
   panelColumn: { flex: 1, minHeight: 204 },
   stackedControls: { flexShrink: 1 },
-  sideControls: { width: '42%', minWidth: 344, maxWidth: 380 },
+  sideControls: { width: '49%', minWidth: 328, maxWidth: 360 },
   toolbarColumn: { width: 76 },
 });

@@ -54,7 +54,7 @@ export function Toolbar({ isVertical, hasLoopsButton, children }: ToolbarProps):
         label="Tools"
         isFilled={isToolsOpen}
         aria-expanded={isToolsOpen}
-        accessibilityHint={isToolsOpen ? 'Shows the settings again' : 'Replaces the settings with bedside tools'}
+        accessibilityHint={isToolsOpen ? 'Returns to the settings' : 'Shows the bedside tools'}
         onPress={() => session.setToolsPage(isToolsOpen ? null : 'menu')}
       />
       {children}

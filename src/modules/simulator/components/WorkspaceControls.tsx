@@ -17,7 +17,7 @@ const SETTINGS_LAYOUTS: Record<WorkspaceLayout, Record<'simulator' | 'tutorial',
 
 type WorkspaceControlsProps = { layout: WorkspaceLayout; isTutorial: boolean };
 
-/** The settings of the nearest session, or Tools while that is open. */
+/** The settings of the nearest session, and Tools while that is open. */
 export function WorkspaceControls({ layout, isTutorial }: WorkspaceControlsProps): ReactElement {
   const session = useSession();
   const { patient, settings } = useSessionState((state) => state.snapshot.scenario);
@@ -26,8 +26,14 @@ export function WorkspaceControls({ layout, isTutorial }: WorkspaceControlsProps
   const scrollViewRef = useRef<ScrollView>(null);
 
   return (
-    <ScrollView ref={scrollViewRef} testID="simulator-controls" alwaysBounceVertical={false} persistentScrollbar>
-      <ToolsSlot isTutorial={isTutorial}>
+    <ScrollView
+      ref={scrollViewRef}
+      testID="simulator-controls"
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={styles.content}
+    >
+      <ToolsSlot isTutorial={isTutorial} hasRoomForBoth={layout === 'tablet'}>
         {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
         <View style={isFrozen && styles.hidden}>
           {!isTutorial && layout !== 'shortPhone' && <FirstVisitTip placement="inline" />}
@@ -45,5 +51,7 @@ export function WorkspaceControls({ layout, isTutorial }: WorkspaceControlsProps
 }
 
 const styles = StyleSheet.create({
+  // The slider's touch target overhangs the card, and must not count as scrollable content.
+  content: { overflow: 'hidden' },
   hidden: { display: 'none' },
 });

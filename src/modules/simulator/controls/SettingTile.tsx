@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { CompleteSettings } from '@/engine';
-import { appendUnit, formatSetting, MANDATORY_TYPE_NAMES, SETTINGS } from '@/shared/format';
+import { appendUnit, formatSettingValue, SETTINGS } from '@/shared/format';
 import { colors, radii, space, textStyles, toneColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
@@ -28,12 +28,9 @@ type TileValue = { text: string; variant: TextVariant; hasWarning?: boolean };
 
 function describeValue(key: ControlKey, settings: CompleteSettings): TileValue {
   if (key === 'mode') return { text: settings.mode, variant: 'valueSmall' };
-  if (key === 'simvMandatoryType') return { text: MANDATORY_TYPE_NAMES[settings[key]], variant: 'valueSmall' };
-  return {
-    text: formatSetting(key, settings[key]),
-    variant: 'settingValue',
-    hasWarning: hasInverseRatioWarning(key, settings),
-  };
+  const text = formatSettingValue(key, settings);
+  if (key === 'simvMandatoryType') return { text, variant: 'valueSmall' };
+  return { text, variant: 'settingValue', hasWarning: hasInverseRatioWarning(key, settings) };
 }
 
 export function SettingTile({ controlKey, settings, isSelected, onPress, style }: SettingTileProps): ReactElement {

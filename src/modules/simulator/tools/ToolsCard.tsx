@@ -12,14 +12,12 @@ import type { ToolsPage } from './tools-state';
 
 type ToolsCardProps = { page: ToolsPage; isTutorial: boolean; height: number };
 
-/** Fits three rows of tiles, or a hold's four results. */
-const MIN_HEIGHT_PT = 163;
-
-/** Fits beneath the toolbar of a 640 pt phone, where taller settings scroll. */
-const MAX_HEIGHT_PT = 194;
+/** Fits a hold's four results. The menu's minimum is that of its tiles. */
+const MIN_PAGE_HEIGHT_PT = 163;
 
 export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactElement {
   const session = useSession();
+  const sizeStyle = page === 'menu' ? { minHeight: height } : { height: Math.max(height, MIN_PAGE_HEIGHT_PT) };
 
   useFocusEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -31,7 +29,7 @@ export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactEl
   });
 
   return (
-    <Card testID="tools-card" style={[styles.card, { height }]}>
+    <Card testID="tools-card" style={[styles.card, sizeStyle]}>
       {page === 'menu' && <ToolMenu isTutorial={isTutorial} />}
       {page === 'outcome' && <OutcomePage isTutorial={isTutorial} />}
       {(page === 'inspiratory' || page === 'expiratory') && <HoldPage kind={page} />}
@@ -40,5 +38,5 @@ export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: MIN_HEIGHT_PT, maxHeight: MAX_HEIGHT_PT, padding: 0, overflow: 'hidden' },
+  card: { padding: 0, overflow: 'hidden' },
 });

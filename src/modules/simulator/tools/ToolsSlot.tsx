@@ -1,13 +1,22 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { space } from '@/shared/theme';
+
 import { useSessionState } from '../session/SessionProvider';
 import { ToolsCard } from './ToolsCard';
 
-type ToolsSlotProps = { isTutorial: boolean; children: ReactNode };
+const UNCONSTRAINED_HEIGHT_PT = 232;
 
-/** Shows `children`, or while Tools is open a card in a slot of the same height, so that the traces keep their size. */
-export function ToolsSlot({ isTutorial, children }: ToolsSlotProps): ReactElement {
+type ToolsSlotProps = {
+  isTutorial: boolean;
+  /** Opens Tools above `children`, which stay in view. */
+  hasRoomForBoth: boolean;
+  children: ReactNode;
+};
+
+/** Shows `children`, or while Tools is open a card of the same height, so that the traces keep their size. */
+export function ToolsSlot({ isTutorial, hasRoomForBoth, children }: ToolsSlotProps): ReactElement {
   const page = useSessionState((state) => state.toolsPage);
   const [height, setHeight] = useState(0);
 
@@ -17,18 +26,19 @@ export function ToolsSlot({ isTutorial, children }: ToolsSlotProps): ReactElemen
 
   return (
     <>
-      <View style={page !== null && styles.hidden} onLayout={handleLayout}>
-        {children}
-      </View>
       {page !== null && (
-        <View style={{ minHeight: height }}>
-          <ToolsCard page={page} isTutorial={isTutorial} height={height} />
+        <View style={hasRoomForBoth && styles.aboveChildren}>
+          <ToolsCard page={page} isTutorial={isTutorial} height={hasRoomForBoth ? UNCONSTRAINED_HEIGHT_PT : height} />
         </View>
       )}
+      <View style={page !== null && !hasRoomForBoth && styles.hidden} onLayout={handleLayout}>
+        {children}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  aboveChildren: { marginBottom: space.sm },
   hidden: { display: 'none' },
 });

@@ -16,8 +16,12 @@ export type LoopTails = { startTick: number; pointsByLoop: Point[][] };
 
 const PREVIOUS_BREATH_OPACITY = 0.5;
 
-function isDisconnected({ activeAlarms }: TraceSource['snapshot']): boolean {
-  return activeAlarms.some(({ type }) => type === 'disconnect');
+/** The display lags the engine, so it can still be within an interrupted breath after the reconnection. */
+function wasDisconnectedSince({ activeAlarms, breaths }: TraceSource['snapshot'], tick: number): boolean {
+  return (
+    activeAlarms.some(({ type }) => type === 'disconnect') ||
+    breaths.some(({ wasDisconnected, endTick }) => wasDisconnected && endTick >= tick)
+  );
 }
 
 /** The last breath completed before `tick`, or null if its measurements are void or no longer buffered. */
@@ -26,7 +30,7 @@ export function readLastWholeBreath({ simulation, snapshot }: TraceSource, tick:
   if (
     !breath ||
     breath.wasDisconnected ||
-    isDisconnected(snapshot) ||
+    wasDisconnectedSince(snapshot, tick) ||
     breath.startTick <= simulation.samples.oldestTick
   ) {
     return null;
@@ -43,7 +47,7 @@ export function readLiveBreaths(source: TraceSource): LoopBreath[] {
 
   const breaths: LoopBreath[] = [];
   if (wholeBreath) breaths.push({ samples: wholeBreath, variant: 'filled', strokeOpacity: PREVIOUS_BREATH_OPACITY });
-  if (!isDisconnected(snapshot) && startTick > simulation.samples.oldestTick) {
+  if (!wasDisconnectedSince(snapshot, endTick) && startTick > simulation.samples.oldestTick) {
     breaths.push({ samples: readBreathSamples(simulation.samples, startTick, endTick), variant: 'line' });
   }
   return breaths;
