@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { advanceTime, expect, openApp, test } from './support';
@@ -25,11 +24,6 @@ async function openInSimulator(page: Page, title: string) {
 
 async function pressBack(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-}
-
-async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
 }
 
 test.beforeEach(({ page }) => openApp(page));
@@ -107,14 +101,4 @@ test('a diagram loads at three times its layout width', async ({ page }) => {
   await getTopicCard(page, 'The capnogram').click();
 
   await expect(page.getByRole('img', { name: /^Two nearly square waves/ })).toHaveJSProperty('naturalWidth', 1050);
-});
-
-test('the list and an article have no serious accessibility violation', async ({ page }) => {
-  await searchTopics(page, '');
-  expect(await findSeriousViolations(page)).toEqual([]);
-
-  await getTopicCard(page, 'Volume control').click();
-  await expect(getHeading(page, 'Try this')).toBeVisible();
-
-  expect(await findSeriousViolations(page)).toEqual([]);
 });

@@ -26,11 +26,13 @@ export const STORAGE_SCENES: SceneGroup[] = [
         await failNextStoreCall(page, 'storageFull');
         await pressButtons(page, 'Save');
       },
+      saved: (page) => pressButtons(page, 'Save'),
       async 'read-error'(page) {
         await failNextStoreCall(page, 'readFailed');
-        await pressButtons(page, 'Close', 'Presets');
+        await pressButtons(page, 'Presets');
       },
       list: (page) => pressButtons(page, 'Retry'),
+      deleted: (page) => pressButtons(page, /^Delete Healthy adult/),
       async 'blank-name'(page) {
         await pressButtons(page, 'Rename ARDS low VT');
         await page.getByRole('textbox', { name: 'Preset name' }).fill(' ');
