@@ -11,7 +11,7 @@ function renderDialog() {
     onConfirm: jest.fn(),
     onCancel: jest.fn(),
   };
-  render(<ConfirmDialog visible {...props} />);
+  render(<ConfirmDialog isOpen {...props} />);
   return props;
 }
 
@@ -32,7 +32,7 @@ it('confirms once when a second tap arrives during the exit motion', () => {
   const confirmButton = screen.getByRole('button', { name: 'Clear' });
 
   fireEvent.press(confirmButton);
-  screen.rerender(<ConfirmDialog visible={false} {...props} />);
+  screen.rerender(<ConfirmDialog isOpen={false} {...props} />);
   fireEvent.press(confirmButton);
 
   expect(props.onConfirm).toHaveBeenCalledTimes(1);

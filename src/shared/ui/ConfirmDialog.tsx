@@ -8,29 +8,29 @@ import { ModalLayer } from './ModalLayer';
 import { Typography } from './Typography';
 
 type ConfirmDialogProps = {
-  visible: boolean;
+  isOpen: boolean;
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  destructive?: boolean;
+  isDestructive?: boolean;
   onConfirm: () => void;
   /** Called by the cancel button, a tap on the scrim, and Android's back button. */
   onCancel: () => void;
 };
 
 export function ConfirmDialog({
-  visible,
+  isOpen,
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  destructive = false,
+  isDestructive = false,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <ModalLayer visible={visible} label={title} placement="center" onClose={onCancel}>
+    <ModalLayer isOpen={isOpen} label={title} placement="center" onClose={onCancel}>
       <ScrollView alwaysBounceVertical={false} style={styles.body} contentContainerStyle={styles.text}>
         <Typography role="heading" variant="heading">
           {title}
@@ -41,7 +41,7 @@ export function ConfirmDialog({
         <Button label={cancelLabel} variant="secondary" onPress={onCancel} style={styles.action} />
         <Button
           label={confirmLabel}
-          variant={destructive ? 'destructive' : 'primary'}
+          variant={isDestructive ? 'destructive' : 'primary'}
           onPress={onConfirm}
           style={styles.action}
         />

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ModalSurface, type ModalSurfaceProps } from './ModalSurface';
 import { useModalPhase } from './use-modal-phase';
 
-type ModalLayerProps = Omit<ModalSurfaceProps, 'isOpen'> & { visible: boolean; label: string };
+type ModalLayerProps = ModalSurfaceProps & { label: string };
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
 
@@ -20,8 +20,8 @@ const RetainedContent = memo(
 );
 
 /** The native window of a Sheet or ConfirmDialog. Its children are mounted only while it is on screen. */
-export function ModalLayer({ visible, label, placement, onClose, children }: ModalLayerProps): ReactElement | null {
-  const phase = useModalPhase(visible);
+export function ModalLayer({ isOpen, label, placement, onClose, children }: ModalLayerProps): ReactElement | null {
+  const phase = useModalPhase(isOpen);
   if (use(IsInsideModalContext)) {
     throw new Error(
       `Modal "${label}" is nested in another modal. Render it as a sibling of that Sheet or ConfirmDialog.`,
@@ -29,7 +29,7 @@ export function ModalLayer({ visible, label, placement, onClose, children }: Mod
   }
   if (phase === 'hidden') return null;
 
-  const isOpen = phase === 'open';
+  const isShown = phase === 'open';
   return (
     <Modal
       transparent
@@ -41,8 +41,8 @@ export function ModalLayer({ visible, label, placement, onClose, children }: Mod
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
-        <ModalSurface isOpen={isOpen} placement={placement} onClose={onClose}>
-          <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+        <ModalSurface isOpen={isShown} placement={placement} onClose={onClose}>
+          <RetainedContent isOpen={isShown}>{children}</RetainedContent>
         </ModalSurface>
       </GestureHandlerRootView>
     </Modal>

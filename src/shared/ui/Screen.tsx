@@ -12,24 +12,30 @@ type ScreenProps = {
   /** Pinned below the content, on a white bar. */
   footer?: ReactNode;
   /** Puts the children in a padded, spaced ScrollView. Otherwise they fill the screen with no padding. */
-  scrollable?: boolean;
+  isScrollable?: boolean;
   /** Removes the limit on the content width, for screens with an instrument panel. */
-  fullWidth?: boolean;
+  isFullWidth?: boolean;
 };
 
-export function Screen({ children, header, footer, scrollable = false, fullWidth = false }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = false,
+  isFullWidth = false,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentBottomInset = footer ? 0 : bottomInset;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
-  const column = fullWidth ? null : styles.column;
+  const column = isFullWidth ? null : styles.column;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.fill, sideInsets]}>
         {header}
-        {scrollable ? (
+        {isScrollable ? (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -12,19 +12,19 @@ const INITIAL_WINDOW = Dimensions.get('window');
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function TestSheet({ title = 'Presets', visible = true, onClose = jest.fn(), children = <Text>{title} body</Text> }) {
+function TestSheet({ title = 'Presets', isOpen = true, onClose = jest.fn(), children = <Text>{title} body</Text> }) {
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} footer={<Text>Footer</Text>}>
+    <Sheet isOpen={isOpen} title={title} onClose={onClose} footer={<Text>Footer</Text>}>
       {children}
     </Sheet>
   );
 }
 
-function SiblingSheets({ isSecondVisible }) {
+function SiblingSheets({ isSecondOpen }) {
   return (
     <>
       <TestSheet title="First" />
-      <TestSheet title="Second" visible={isSecondVisible} />
+      <TestSheet title="Second" isOpen={isSecondOpen} />
     </>
   );
 }
@@ -57,7 +57,7 @@ it.each([
 it('retains its last content until the exit motion ends', () => {
   renderInNavigation(<TestSheet />);
 
-  screen.rerender(<TestSheet visible={false}>{null}</TestSheet>);
+  screen.rerender(<TestSheet isOpen={false}>{null}</TestSheet>);
   expect(screen.getByText('Presets body', { includeHiddenElements: true })).toBeOnTheScreen();
 
   finishMotion();
@@ -67,7 +67,7 @@ it('retains its last content until the exit motion ends', () => {
 it('stays presented when reopened during the exit motion', () => {
   renderInNavigation(<TestSheet />);
 
-  screen.rerender(<TestSheet visible={false} />);
+  screen.rerender(<TestSheet isOpen={false} />);
   screen.rerender(<TestSheet />);
   finishMotion();
 
@@ -75,9 +75,9 @@ it('stays presented when reopened during the exit motion', () => {
 });
 
 it('dismisses one modal before it presents a sibling', () => {
-  renderInNavigation(<SiblingSheets isSecondVisible={false} />);
+  renderInNavigation(<SiblingSheets isSecondOpen={false} />);
 
-  screen.rerender(<SiblingSheets isSecondVisible />);
+  screen.rerender(<SiblingSheets isSecondOpen />);
   expect(listPresentedTitles()).toEqual(['First']);
   finishMotion();
   expect(listPresentedTitles()).toEqual([]);
@@ -86,11 +86,11 @@ it('dismisses one modal before it presents a sibling', () => {
 });
 
 it('returns after the sibling that replaced it closes', () => {
-  renderInNavigation(<SiblingSheets isSecondVisible />);
+  renderInNavigation(<SiblingSheets isSecondOpen />);
   finishMotion();
   finishMotion();
 
-  screen.rerender(<SiblingSheets isSecondVisible={false} />);
+  screen.rerender(<SiblingSheets isSecondOpen={false} />);
   finishMotion();
   finishMotion();
 

@@ -13,7 +13,7 @@ import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 const MIN_STACKED_FORM_HEIGHT_PT = 500;
 
 type SheetProps = {
-  visible: boolean;
+  isOpen: boolean;
   title: string;
   subtitle?: string;
   /** Called by the close button, a tap on the scrim, and Android's back button. */
@@ -32,7 +32,7 @@ type SheetProps = {
  * Hides while its screen is unfocused or a later modal is open, and then returns. Hiding unmounts the children, so
  * state that must survive belongs in the component that renders the Sheet.
  */
-export function Sheet({ visible, title, subtitle, onClose, children, footer, bodyHeight }: SheetProps): ReactElement {
+export function Sheet({ isOpen, title, subtitle, onClose, children, footer, bodyHeight }: SheetProps): ReactElement {
   const isScreenFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { height } = useWindowDimensions();
@@ -40,7 +40,7 @@ export function Sheet({ visible, title, subtitle, onClose, children, footer, bod
   const isCompact = isScrollable && isKeyboardVisible && height < MIN_STACKED_FORM_HEIGHT_PT;
 
   return (
-    <ModalLayer visible={visible && isScreenFocused} label={title} placement="bottom" onClose={onClose}>
+    <ModalLayer isOpen={isOpen && isScreenFocused} label={title} placement="bottom" onClose={onClose}>
       <View style={[styles.header, isCompact && styles.hidden]}>
         <View style={styles.titles}>
           <Typography role="heading" variant="heading" maxFontScale={fontScaleLimits.compact}>

@@ -16,7 +16,7 @@ type ReadyComparisonsSheetProps = {
 
 export function ReadyComparisonsSheet({ isOpen, onSelect, onClose }: ReadyComparisonsSheetProps): ReactElement {
   return (
-    <Sheet visible={isOpen} title="Ready comparisons" subtitle="Predict the answer, then look" onClose={onClose}>
+    <Sheet isOpen={isOpen} title="Ready comparisons" subtitle="Predict the answer, then look" onClose={onClose}>
       {READY_COMPARISONS.map((comparison) => (
         <Card key={comparison.id} onPress={() => onSelect(comparison)} style={styles.card}>
           <View style={styles.text}>

@@ -101,7 +101,7 @@ export function SideEditor({
         onChange={(changes) => applyScenario({ ...scenario, settings: { ...scenario.settings, ...changes } })}
       />
       <Sheet
-        visible={openSheet === 'patients'}
+        isOpen={openSheet === 'patients'}
         title={`Patient for ${side}`}
         subtitle="Starts on default settings"
         bodyHeight={PATIENT_LIST_HEIGHT_PT}

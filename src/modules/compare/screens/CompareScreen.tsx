@@ -73,7 +73,7 @@ export function CompareScreen(): ReactElement {
   const openButtons = <OpenButtons scenarios={scenarios} />;
 
   return (
-    <Screen fullWidth header={layout !== 'landscapePhone' && header}>
+    <Screen isFullWidth header={layout !== 'landscapePhone' && header}>
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         {!isLandscape && sideCards}
         <ComparePanel

@@ -33,7 +33,7 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
 
   return (
     <Screen
-      scrollable
+      isScrollable
       header={<StackHeader title={TOPIC_GROUP_TITLES[topic.group]} />}
       footer={!isFromTutorial && <Button label="Open in simulator" icon="play" onPress={openSimulator} />}
     >

@@ -71,7 +71,7 @@ export function PresetNameSheet({
 
   return (
     <Sheet
-      visible={isOpen}
+      isOpen={isOpen}
       title={title}
       onClose={closeSheet}
       footer={<Button label="Save" disabled={isSaving} onPress={submitName} />}

@@ -45,7 +45,7 @@ export function PresetsSheet({ isOpen, onClose, onLoad }: PresetsSheetProps): Re
   return (
     <>
       <Sheet
-        visible={isOpen}
+        isOpen={isOpen}
         title="Presets"
         subtitle="Saved patients and settings"
         bodyHeight={Math.max(MIN_LIST_HEIGHT, windowHeight * LIST_HEIGHT_FRACTION)}

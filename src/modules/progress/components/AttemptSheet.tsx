@@ -27,7 +27,7 @@ export function AttemptSheet({ attempt, now, onClose, onDelete, onStartTutorial 
   // The Sheet stays mounted so that it can animate out, with its last content.
   if (!attempt) {
     return (
-      <Sheet visible={false} title="Attempt" onClose={onClose}>
+      <Sheet isOpen={false} title="Attempt" onClose={onClose}>
         {null}
       </Sheet>
     );
@@ -52,7 +52,7 @@ export function AttemptSheet({ attempt, now, onClose, onDelete, onStartTutorial 
 
   return (
     <Sheet
-      visible
+      isOpen
       title={getAttemptTitle(attempt)}
       subtitle={formatAttemptDate(attempt.startedAt, now)}
       onClose={onClose}

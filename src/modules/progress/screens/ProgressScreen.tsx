@@ -133,11 +133,11 @@ export function ProgressScreen(): ReactElement {
         onStartTutorial={startTutorial}
       />
       <ConfirmDialog
-        visible={isClearDialogOpen}
+        isOpen={isClearDialogOpen}
         title="Clear all progress?"
         message="This deletes every attempt and best score, and cannot be undone. Your presets are kept."
         confirmLabel="Clear all"
-        destructive
+        isDestructive
         onConfirm={clearAttempts}
         onCancel={() => setIsClearDialogOpen(false)}
       />

@@ -18,11 +18,11 @@ export function ChoiceRow<Value extends string>({
   onChange,
   ...row
 }: ChoiceRowProps<Value>): ReactElement {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const valueLabel = choices.find((choice) => choice.value === value)?.label;
 
   function closeSheet(): void {
-    setIsSheetVisible(false);
+    setIsSheetOpen(false);
   }
 
   return (
@@ -30,7 +30,7 @@ export function ChoiceRow<Value extends string>({
       <Touchable
         aria-label={`${row.title}, ${valueLabel}`}
         accessibilityHint={row.description}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setIsSheetOpen(true)}
       >
         <IconRow {...row}>
           <Typography variant="detailStrong" color={colors.accent} maxFontScale={fontScaleLimits.compact}>
@@ -40,7 +40,7 @@ export function ChoiceRow<Value extends string>({
         </IconRow>
       </Touchable>
       <Sheet
-        visible={isSheetVisible}
+        isOpen={isSheetOpen}
         title={row.title}
         onClose={closeSheet}
         footer={<Button label="Done" onPress={closeSheet} />}

@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement {
   );
 
   return (
-    <Screen scrollable header={<StackHeader title="Settings" />} footer={failureNotice}>
+    <Screen isScrollable header={<StackHeader title="Settings" />} footer={failureNotice}>
       <GroupHeading title="Units and display" />
       <DisplayPrefs prefs={prefs} onChange={saveChanges} />
       <GroupHeading title="How the model differs" style={styles.laterHeading} />

@@ -19,7 +19,7 @@ export function AlarmSheet(): ReactElement {
 
   return (
     <Sheet
-      visible={isOpen}
+      isOpen={isOpen}
       title="Alarms"
       subtitle="Check the patient before the limit."
       onClose={() => session.setAlarmSheetOpen(false)}

@@ -51,7 +51,7 @@ export function ReadoutSheet(): ReactElement {
 
   return (
     <Sheet
-      visible={metric !== null}
+      isOpen={metric !== null}
       title={metric ? METRICS[metric].label : ''}
       subtitle={metric ? METRICS[metric].name : ''}
       onClose={() => session.setExplainedMetric(null)}

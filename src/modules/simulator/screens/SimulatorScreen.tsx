@@ -15,7 +15,7 @@ export function SimulatorScreen(): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <Screen fullWidth>
+    <Screen isFullWidth>
       <SimulatorWorkspace
         header={<SimulatorHeader onOpenPresets={() => setOpenSheet('presets')} />}
         toolbarButtons={

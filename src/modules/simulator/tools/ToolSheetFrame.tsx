@@ -5,12 +5,12 @@ import { Sheet } from '@/shared/ui/Sheet';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import type { ToolSheet } from './tools-state';
 
-type ToolSheetFrameProps = Omit<ComponentProps<typeof Sheet>, 'visible' | 'onClose'> & { sheet: ToolSheet };
+type ToolSheetFrameProps = Omit<ComponentProps<typeof Sheet>, 'isOpen' | 'onClose'> & { sheet: ToolSheet };
 
 /** A Sheet that is open while the session's `toolSheet` is `sheet`. */
 export function ToolSheetFrame({ sheet, ...sheetProps }: ToolSheetFrameProps): ReactElement {
   const session = useSession();
   const isOpen = useSessionState((state) => state.toolSheet === sheet);
 
-  return <Sheet visible={isOpen} onClose={() => session.setToolSheet(null)} {...sheetProps} />;
+  return <Sheet isOpen={isOpen} onClose={() => session.setToolSheet(null)} {...sheetProps} />;
 }

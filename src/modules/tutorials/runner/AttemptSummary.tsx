@@ -52,7 +52,7 @@ export function AttemptSummary({ session, onRetry }: { session: TutorialSession;
   );
 
   return (
-    <Screen scrollable header={<StackHeader title="Tutorial complete" />} footer={footer}>
+    <Screen isScrollable header={<StackHeader title="Tutorial complete" />} footer={footer}>
       <RingHero
         fraction={score / 100}
         ringText={String(score)}

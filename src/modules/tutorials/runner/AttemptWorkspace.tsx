@@ -47,7 +47,7 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
   }
 
   return (
-    <Screen fullWidth>
+    <Screen isFullWidth>
       <SessionProvider session={session.simulator}>
         <SimulatorWorkspace
           variant="tutorial"
@@ -61,7 +61,7 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
       )}
       <FeedbackSheet session={session} />
       <ConfirmDialog
-        visible={isHintDialogOpen}
+        isOpen={isHintDialogOpen}
         title="Show the hint?"
         message={`A hint halves the points for this step: ${computePassPoints(step, true)} instead of ${step.maxPoints}.`}
         confirmLabel="Show hint"
@@ -70,12 +70,12 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
         onCancel={() => setIsHintDialogOpen(false)}
       />
       <ConfirmDialog
-        visible={leaveAction !== null}
+        isOpen={leaveAction !== null}
         title="Leave this tutorial?"
         message="This attempt will count as abandoned, with no score. Next time you will start from step 1."
         confirmLabel="Leave"
         cancelLabel="Stay"
-        destructive
+        isDestructive
         onConfirm={confirmLeave}
         onCancel={() => setLeaveAction(null)}
       />

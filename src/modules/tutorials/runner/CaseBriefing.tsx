@@ -23,7 +23,7 @@ export function CaseBriefing({ tutorial, onBegin }: { tutorial: Tutorial; onBegi
 
   return (
     <Screen
-      scrollable
+      isScrollable
       header={<StackHeader title={TUTORIAL_GROUP_TITLES[tutorial.group]} />}
       footer={<Button label="Begin step 1" icon="play" onPress={onBegin} />}
     >

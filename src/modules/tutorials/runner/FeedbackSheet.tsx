@@ -56,7 +56,7 @@ export function FeedbackSheet({ session }: { session: TutorialSession }): ReactE
 
   return (
     <Sheet
-      visible={isFeedbackOpen}
+      isOpen={isFeedbackOpen}
       title={title}
       subtitle={`Step ${run.stepIndex + 1} · ${run.step.title}`}
       onClose={() => session.setFeedbackOpen(false)}

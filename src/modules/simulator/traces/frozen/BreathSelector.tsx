@@ -46,12 +46,12 @@ export function BreathSelector({ breaths, cursorIndex, onMoveCursor }: BreathSel
 }
 
 function BreathLabel({ breath, position }: { breath: FrozenBreath; position: string }): ReactElement {
-  const [isSheetOpen, setSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const findingNames = breath.findings.map((finding) => FINDING_TEXTS[finding].name).join(' · ');
 
   return (
     <>
-      <Touchable accessibilityHint="Explains this breath" onPress={() => setSheetOpen(true)} style={styles.label}>
+      <Touchable accessibilityHint="Explains this breath" onPress={() => setIsSheetOpen(true)} style={styles.label}>
         <View style={styles.titleRow}>
           <FittedText variant="label" color={panelColors.text}>
             {position} · {BREATH_KIND_TEXTS[breath.kind].name.toLowerCase()}
@@ -67,7 +67,7 @@ function BreathLabel({ breath, position }: { breath: FrozenBreath; position: str
           {findingNames || BREATH_STATUS_TEXTS[breath.status].summary}
         </FittedText>
       </Touchable>
-      <BreathSheet breath={breath} subtitle={position} visible={isSheetOpen} onClose={() => setSheetOpen(false)} />
+      <BreathSheet breath={breath} subtitle={position} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }

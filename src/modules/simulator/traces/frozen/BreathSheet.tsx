@@ -17,7 +17,7 @@ import {
 } from './breath-texts';
 import type { FrozenBreath } from './frozen-breaths';
 
-type BreathSheetProps = { breath: FrozenBreath; subtitle: string; visible: boolean; onClose: () => void };
+type BreathSheetProps = { breath: FrozenBreath; subtitle: string; isOpen: boolean; onClose: () => void };
 
 export function BreathSheet({ breath, ...sheetProps }: BreathSheetProps): ReactElement {
   const { name, description } = BREATH_KIND_TEXTS[breath.kind];
