@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, test } from './support';
+import { expect, openApp, pressButton, test } from './support';
 import { getAlarmBanner, getSettingTile, loadPatient, readReadout, stepSetting } from './support/simulator';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name }).click();
-}
 
 async function openCompare(page: Page) {
   await pressButton(page, /^Change patient/);
-  await pressButton(page, /^Compare$/);
+  await pressButton(page, 'Compare');
   await expect(page.getByTestId('compare-summary')).toBeVisible();
 }
 
@@ -74,8 +70,8 @@ for (const viewport of [
 }
 
 test('opens from Tools, which closes when a side opens in the simulator', async ({ page }) => {
-  await pressButton(page, /^Tools$/);
-  await pressButton(page, /^Compare$/);
+  await pressButton(page, 'Tools');
+  await pressButton(page, 'Compare');
 
   await pressButton(page, 'Open B in the simulator');
 

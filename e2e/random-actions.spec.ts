@@ -4,11 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { createAttempt, createPreset } from '@test/record-factories';
 
-import { advanceTime, expect, openApp, test } from './support';
+import { advanceTime, expect, openApp, pressButton, test } from './support';
 import { pauseClock } from './support/clock';
 import { createActionPerformer, createRandomActions } from './support/random-actions';
 import { loadPatient } from './support/simulator';
-import { beginTutorial, pressButton } from './support/tutorials';
+import { beginTutorial } from './support/tutorials';
 
 /** From a single starting point, a random walk would rarely reach the deeper screens. */
 const STARTING_POINTS: Record<string, (page: Page) => Promise<void>> = {

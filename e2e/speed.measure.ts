@@ -3,10 +3,10 @@ import { test, type Locator, type Page } from '@playwright/test';
 import { serializeAttempt, serializePreset } from '@/storage/rows';
 import { createAttempt, createPreset, createTimestamp } from '@test/record-factories';
 
-import { openApp } from './support';
+import { openApp, pressButton } from './support';
 import { getSettingTile, loadPatient } from './support/simulator';
 import { createLaunchTimer, measureFrames, timeDrag, timeTap, type Timing } from './support/timing';
-import { beginTutorial, pressButton } from './support/tutorials';
+import { beginTutorial } from './support/tutorials';
 
 const FRAME_SAMPLING_MS = 5000;
 const REPETITION_COUNT = 3;

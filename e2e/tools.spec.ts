@@ -1,6 +1,6 @@
-import { advanceTime, expect, openApp, test } from './support';
+import { advanceTime, expect, openApp, pressButton, test } from './support';
 import { getAlarmBanner, loadPatient, readReadout, stepSetting } from './support/simulator';
-import { beginTutorial, pressButton } from './support/tutorials';
+import { beginTutorial } from './support/tutorials';
 
 const DIAGNOSES = [
   { sign: 'lying loose', treatment: 'Reconnect the circuit', name: 'Disconnection' },

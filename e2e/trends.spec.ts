@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { advanceTime, expect, openApp, test } from './support';
+import { advanceTime, expect, openApp, pressButton, test } from './support';
 import { getCursor, stepSetting } from './support/simulator';
-import { pressButton } from './support/tutorials';
 
 async function expectCursorText(page: Page, expected: RegExp) {
   await expect(getCursor(page)).toHaveAttribute('aria-valuetext', expected);

@@ -1,6 +1,6 @@
-import { advanceTime, expect, failNextStoreCall, openApp, test } from './support';
+import { advanceTime, expect, failNextStoreCall, openApp, pressButton, test } from './support';
 import { getReadout, getSettingTile, stepSetting } from './support/simulator';
-import { beginTutorial, completeCheck, continueTutorial, getTarget, passStep, pressButton } from './support/tutorials';
+import { beginTutorial, completeCheck, continueTutorial, getTarget, passStep } from './support/tutorials';
 
 const TITLE = 'Let the asthmatic exhale';
 

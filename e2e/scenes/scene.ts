@@ -3,11 +3,11 @@ import type { Page } from '@playwright/test';
 import { advanceTime, launchApp, type LaunchOptions } from '../support';
 
 /** Scenes that share one launch of the app. Each scene's steps start from the scene before it. */
-export interface SceneGroup {
+export type SceneGroup = {
   name: string;
   launchOptions: LaunchOptions;
   scenes: Record<string, (page: Page) => Promise<unknown>>;
-}
+};
 
 const APP_VERSION = '1.0.0';
 

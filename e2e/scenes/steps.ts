@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/tutorials';
+import { pressButton } from '../support';
 
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await pressButton(page, name);

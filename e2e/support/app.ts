@@ -2,13 +2,13 @@ import { expect, type Page } from '@playwright/test';
 
 import type { FakeFailure, FakeStore, FakeStoreOptions } from '@test/fake-store';
 
-export interface LaunchOptions {
+export type LaunchOptions = {
   /** Runs the app on the in-memory fake with these options, in place of SQLite and AsyncStorage. */
   fakeStore?: FakeStoreOptions;
   /** Failures queued on the fake before the app's first call. */
   failures?: FakeFailure[];
   appVersion?: string;
-}
+};
 
 /** Loads the app and leaves it on its first screen. A second call relaunches it. */
 export async function launchApp(page: Page, { fakeStore, failures = [], appVersion }: LaunchOptions = {}) {
@@ -36,4 +36,8 @@ export async function openApp(page: Page, options?: LaunchOptions) {
 /** Requires the `fakeStore` launch option. */
 export async function failNextStoreCall(page: Page, failure: FakeFailure) {
   await page.evaluate((kind) => (window.store as FakeStore).failNext(kind), failure);
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
 }

@@ -1,10 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './app';
 import { advanceTime } from './clock';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 export async function beginTutorial(page: Page, title: string) {
   await page.getByRole('tab', { name: 'Tutorials' }).click();
