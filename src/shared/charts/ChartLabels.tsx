@@ -20,17 +20,28 @@ const BOX_STYLES: Record<Label['align'], (x: number) => ViewStyle> = {
 export function ChartLabels({ labels }: { labels: readonly Label[] }): ReactElement {
   return (
     <View aria-hidden style={styles.layer}>
-      {labels.map(({ x, y, align, spans }, labelIndex) => (
-        <View key={labelIndex} style={[styles.box, BOX_STYLES[align](x), { top: y - BOX_HEIGHT / 2 }]}>
-          <Typography variant={spans.at(-1)?.variant} numberOfLines={1} maxFontScale={fontScaleLimits.dense}>
-            {spans.map(({ text, ...spanStyle }, spanIndex) => (
-              <Typography key={spanIndex} {...spanStyle} maxFontScale={fontScaleLimits.dense} style={styles.span}>
-                {text}
-              </Typography>
-            ))}
-          </Typography>
-        </View>
+      {labels.map((label, labelIndex) => (
+        <ChartLabel key={labelIndex} {...label} />
       ))}
+    </View>
+  );
+}
+
+function ChartLabel({ x, y, align, spans }: Label): ReactElement {
+  const variant = spans.at(-1)?.variant;
+  // Ticks are spaced for unscaled text: any larger, and "20" runs into "40 cmH₂O" below a loop.
+  const isTick = variant === 'axis' && align !== 'left';
+  const maxFontScale = isTick ? 1 : fontScaleLimits.dense;
+
+  return (
+    <View style={[styles.box, BOX_STYLES[align](x), { top: y - BOX_HEIGHT / 2 }]}>
+      <Typography variant={variant} numberOfLines={1} maxFontScale={maxFontScale}>
+        {spans.map(({ text, ...spanStyle }, spanIndex) => (
+          <Typography key={spanIndex} {...spanStyle} maxFontScale={maxFontScale} style={styles.span}>
+            {text}
+          </Typography>
+        ))}
+      </Typography>
     </View>
   );
 }

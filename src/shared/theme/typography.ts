@@ -44,7 +44,7 @@ export type TextVariant = keyof typeof textStyles;
 
 /** The largest system font scale that each kind of text follows. */
 export const fontScaleLimits = {
-  /** Chart labels, and rows of five or six slots, which are full at this scale on a 360 pt phone. */
+  /** Chart labels, and rows of tiles or readouts, which are full at this scale on a 360 pt phone. */
   dense: 1.15,
   /** Controls and instruments. */
   compact: 1.3,

@@ -3,6 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { MIN_TOUCH_TARGET, panelColors, radii, space } from '@/shared/theme';
 import { PanelTabs } from '@/shared/ui/PanelTabs';
+import { useDenseFontScale } from '@/shared/ui/use-scaled-height';
 
 import { AlarmBanner } from '../alarms/AlarmBanner';
 import type { PanelTab } from '../session/session';
@@ -39,7 +40,8 @@ export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): Re
   const [instrumentsSize, setInstrumentsSize] = useState({ width: 0, height: Infinity });
   const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
   const frozenContent = hasRoomBesideLanes(instrumentsSize) ? 'wideFrozen' : 'frozen';
-  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? frozenContent : tab, instrumentsSize.height);
+  const unscaledHeight = instrumentsSize.height / useDenseFontScale();
+  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? frozenContent : tab, unscaledHeight);
 
   function measureInstruments({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that the navigator hides measures zero.

@@ -52,7 +52,6 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
   } = useReadout(metric);
   const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
   const labelProps = { color: labelColor, maxFontScale: fontScaleLimits.dense };
-  const maxValueScale = variant === 'regular' ? fontScaleLimits.compact : fontScaleLimits.dense;
 
   return (
     <Touchable
@@ -66,7 +65,7 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
         {isEstimated ? `${label} est.` : label}
       </FittedText>
       <View style={styles.valueRow}>
-        <FittedText variant={valueVariant} color={valueColor} maxFontScale={maxValueScale} style={styles.value}>
+        <FittedText variant={valueVariant} color={valueColor} maxFontScale={fontScaleLimits.dense} style={styles.value}>
           {text}
         </FittedText>
         <View style={[styles.suffixes, patientRateBpm !== null && styles.stackedSuffixes]}>

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { CompleteSettings } from '@/engine';
 import { appendUnit, formatSettingValue, SETTINGS } from '@/shared/format';
-import { colors, radii, space, textStyles, toneColors, type TextVariant } from '@/shared/theme';
+import { colors, fontScaleLimits, radii, space, textStyles, toneColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -47,13 +47,21 @@ export function SettingTile({ controlKey, settings, isSelected, onPress, style }
       style={[styles.tile, style, isSelected && styles.selectedTile, hasWarning && styles.warningTile]}
     >
       <View style={styles.value}>
-        <FittedText variant={variant} color={isSelected ? colors.accent : colors.text}>
+        <FittedText
+          variant={variant}
+          maxFontScale={fontScaleLimits.dense}
+          color={isSelected ? colors.accent : colors.text}
+        >
           {text}
         </FittedText>
       </View>
       <View style={styles.labelRow}>
         {hasWarning && <Icon name="alert" size={12} color={toneColors.warning.text} />}
-        <FittedText variant="tabLabel" color={hasWarning ? toneColors.warning.text : colors.textSecondary}>
+        <FittedText
+          variant="tabLabel"
+          maxFontScale={fontScaleLimits.dense}
+          color={hasWarning ? toneColors.warning.text : colors.textSecondary}
+        >
           {unit !== '' && unit.length <= MAX_UNIT_LENGTH ? `${label} ${unit}` : label}
         </FittedText>
       </View>
