@@ -33,5 +33,6 @@ export function GroupHeading({ title, detail, action, style }: GroupHeadingProps
 const styles = StyleSheet.create({
   // With large text, the detail or action wraps below the title.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` as well, Yoga would give the title a basis of 0 and never wrap the row.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });
