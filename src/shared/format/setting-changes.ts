@@ -1,6 +1,6 @@
 import { getModeSettingKeys, type VentSettings } from '@/engine';
 
-import { formatSettingValue, SETTINGS, type SettingFormat } from './settings';
+import { formatSettingValue, MODE_FORMAT, SETTINGS, type SettingFormat } from './settings';
 
 /** The texts are as displayed, without `unit`. */
 export type SettingChange = Pick<SettingFormat, 'label' | 'name' | 'unit'> & {
@@ -8,8 +8,6 @@ export type SettingChange = Pick<SettingFormat, 'label' | 'name' | 'unit'> & {
   previousText: string | null;
   currentText: string;
 };
-
-const MODE_FORMAT = { label: 'Mode', name: 'Mode', unit: '' };
 
 /** The mode, and the settings that act in `current`, that differ from `previous`. */
 export function listSettingChanges(previous: VentSettings, current: VentSettings): SettingChange[] {

@@ -35,6 +35,8 @@ export type SettingFormat = {
   scale?: number;
 };
 
+export const MODE_FORMAT = { label: 'Mode', name: 'Mode', unit: '' };
+
 const PRESSURE = { unit: 'cmH₂O', precision: 0 };
 
 export const SETTINGS: Record<SettingKey, SettingFormat> = {

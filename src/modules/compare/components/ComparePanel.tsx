@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { CompleteScenario } from '@/engine';
+import { getTraceTabs } from '@/modules/simulator';
 import { panelColors, radii } from '@/shared/theme';
 import { DelayedSpinner } from '@/shared/ui/DelayedSpinner';
 import { PanelTabs } from '@/shared/ui/PanelTabs';
@@ -15,15 +16,7 @@ import { OverlayCharts } from './OverlayCharts';
 
 export type CompareTab = 'waveforms' | 'loops' | 'survey';
 
-type TabOption = { value: CompareTab; label: string };
-
-const SURVEY_TAB: TabOption = { value: 'survey', label: 'All patients' };
-const PHONE_TABS: TabOption[] = [
-  { value: 'waveforms', label: 'Waveforms' },
-  { value: 'loops', label: 'Loops' },
-  SURVEY_TAB,
-];
-const TABLET_TABS: TabOption[] = [{ value: 'waveforms', label: 'Waveforms and loops' }, SURVEY_TAB];
+const SURVEY_TAB = { value: 'survey', label: 'All patients' } as const;
 
 type ComparePanelProps = {
   tab: CompareTab;
@@ -64,7 +57,7 @@ export function ComparePanel({
   return (
     <View testID="compare-panel" style={[styles.panel, style]}>
       <PanelTabs
-        options={isTablet ? TABLET_TABS : PHONE_TABS}
+        options={[...getTraceTabs(isTablet), SURVEY_TAB]}
         value={isTablet && !isSurvey ? 'waveforms' : tab}
         onChange={onChangeTab}
         style={!isSurvey && styles.overlappingTabs}

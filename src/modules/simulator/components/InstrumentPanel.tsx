@@ -6,7 +6,6 @@ import { PanelTabs } from '@/shared/ui/PanelTabs';
 import { useDenseFontScale } from '@/shared/ui/use-scaled-height';
 
 import { AlarmBanner } from '../alarms/AlarmBanner';
-import type { PanelTab } from '../session/session';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { BedsideMonitor } from '../traces/BedsideMonitor';
 import { hasRoomBesideLanes } from '../traces/frozen/frozen-arrangement';
@@ -14,18 +13,9 @@ import { VentilatorTraces } from '../traces/VentilatorTraces';
 import { TrendsView } from '../trends/TrendsView';
 import { chooseReadoutDensity } from './readout-density';
 import { ReadoutGrid } from './ReadoutGrid';
+import { getTraceTabs } from './trace-tabs';
 
-type TabOption = { value: PanelTab; label: string };
-
-const TRENDS_TAB: TabOption = { value: 'trends', label: 'Trends' };
-
-const PHONE_TABS: TabOption[] = [
-  { value: 'waveforms', label: 'Waveforms' },
-  { value: 'loops', label: 'Loops' },
-  TRENDS_TAB,
-];
-
-const TABLET_TABS: TabOption[] = [{ value: 'waveforms', label: 'Waveforms and loops' }, TRENDS_TAB];
+const TRENDS_TAB = { value: 'trends', label: 'Trends' } as const;
 
 /** The tabs' touch targets extend beyond this height, over the title of the first trace. */
 const TABS_HEIGHT_PT = 36;
@@ -57,7 +47,7 @@ export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): Re
         <>
           {hasTabs && !isFrozen && (
             <PanelTabs
-              options={isTablet ? TABLET_TABS : PHONE_TABS}
+              options={[...getTraceTabs(isTablet), TRENDS_TAB]}
               value={tab}
               onChange={session.setPanelTab}
               style={styles.tabs}

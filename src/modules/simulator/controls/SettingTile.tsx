@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { CompleteSettings } from '@/engine';
-import { appendUnit, formatSettingValue, SETTINGS } from '@/shared/format';
+import { appendUnit, formatSettingValue, MODE_FORMAT, SETTINGS } from '@/shared/format';
 import { colors, fontScaleLimits, radii, space, textStyles, toneColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
@@ -14,7 +14,7 @@ import { hasInverseRatioWarning } from './setting-meaning';
 /** A longer unit does not fit beside the label. The editor shows it. */
 const MAX_UNIT_LENGTH = 2;
 
-const CONTROLS = { ...SETTINGS, mode: { label: 'Mode', name: 'Mode', unit: '' } };
+const CONTROLS = { ...SETTINGS, mode: MODE_FORMAT };
 
 type SettingTileProps = {
   controlKey: ControlKey;
