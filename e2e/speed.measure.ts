@@ -62,6 +62,8 @@ async function recordListOpening(name: string, control: Locator, rowSelector: st
     await recordResponse(page, `${name}: ${stage}`, async () => {
       await page.reload();
       await page.locator(WAVEFORMS).waitFor();
+      // Starts the worker and compiles the WASM build of SQLite, which a phone does not have to do.
+      await page.evaluate(() => window.executeSql('SELECT 1'));
       await page.waitForTimeout(SETTLING_MS);
       return timeTap(control, resultSelector);
     });
