@@ -14,6 +14,7 @@ import { beginTutorial } from './support/tutorials';
 const STARTING_POINTS: Record<string, (page: Page) => Promise<void>> = {
   'the simulator': (page) => loadPatient(page, 'COPD'),
   Tools: (page) => pressButton(page, 'Tools'),
+  'Save preset': (page) => pressButton(page, 'Save preset'),
   Presets: (page) => pressButton(page, 'Presets'),
   'a tutorial': (page) => beginTutorial(page, 'Let the asthmatic exhale'),
   Learn: (page) => page.getByRole('tab', { name: 'Learn' }).click(),
@@ -22,6 +23,9 @@ const STARTING_POINTS: Record<string, (page: Page) => Promise<void>> = {
     await loadPatient(page, 'Child');
     await pressButton(page, 'Freeze');
   },
+  'a complication': async (page) => {
+    for (const name of ['Tools', 'Complications', 'Start cuff leak', 'Examine & treat']) await pressButton(page, name);
+  },
   Compare: async (page) => {
     await pressButton(page, /^Change patient/);
     await pressButton(page, 'Compare');
@@ -29,7 +33,7 @@ const STARTING_POINTS: Record<string, (page: Page) => Promise<void>> = {
 };
 
 const SEED = Number(process.env.RANDOM_ACTION_SEED ?? 1);
-const TOTAL_ACTION_COUNT = Number(process.env.RANDOM_ACTION_COUNT ?? 96);
+const TOTAL_ACTION_COUNT = Number(process.env.RANDOM_ACTION_COUNT ?? 100);
 const ACTION_COUNT = Math.ceil(TOTAL_ACTION_COUNT / Object.keys(STARTING_POINTS).length);
 
 /** Actions without a target, such as typing on a screen that has no field, are skipped and not counted. */

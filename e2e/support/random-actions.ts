@@ -8,14 +8,19 @@ type Control = { name: string; x: number; y: number; width: number; height: numb
 /** Each number is uniform between 0 and 1. An action scales them to whatever is on screen. */
 export type RandomAction = { kind: ActionKind; targetFraction: number; startFraction: number; endFraction: number };
 
-const ACTION_WEIGHTS = { tap: 24, doubleTap: 2, drag: 4, swipe: 1, scroll: 3, type: 4, back: 1, resize: 1, wait: 3 };
+const ACTION_WEIGHTS = { tap: 24, doubleTap: 2, drag: 4, swipe: 1, scroll: 3, type: 20, back: 1, resize: 1, wait: 3 };
 
 type ActionKind = keyof typeof ACTION_WEIGHTS;
 
 const CONTROL_SELECTOR =
   'button, input, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=slider], [role=link]';
 
-const EXIT_PATTERN = /^(Back|Leave|Read|Open|Simulator|Tutorials|Learn|Progress)\b/;
+/** The first match applies. Controls that lead deeper are favoured over those that leave a screen. */
+const CONTROL_WEIGHTS = [
+  { namePattern: /^(Tools|All tools|Complications|Examine|Blood gas|Check|Compare)/, weight: 600 },
+  { namePattern: /^(Back|Leave|Read|Open|Simulator|Tutorials|Learn|Progress)\b/, weight: 8 },
+  { namePattern: /^/, weight: 100 },
+];
 
 const TEXTS = [
   '',
@@ -72,12 +77,12 @@ export function createActionPerformer(page: Page) {
   const getFirstWord = ({ name }: Control) => name.split(' ')[0];
   const getUseCount = (control: Control) => useCountsByFirstWord.get(getFirstWord(control)) ?? 0;
 
-  /** Favours the least used controls, and those that stay on the screen. */
+  /** Favours the least used controls. */
   async function pickControl(selector: string, fraction: number): Promise<Control | undefined> {
     const controls = await listReachableControls(page, selector);
     const weightedControls = controls.flatMap((control) => {
-      const baseWeight = EXIT_PATTERN.test(control.name) ? 8 : 100;
-      return Array<Control>(Math.ceil(baseWeight / (1 + getUseCount(control)))).fill(control);
+      const { weight } = CONTROL_WEIGHTS.find(({ namePattern }) => namePattern.test(control.name))!;
+      return Array<Control>(Math.ceil(weight / (1 + getUseCount(control)))).fill(control);
     });
     const control = pickItem(weightedControls, fraction);
     if (control) useCountsByFirstWord.set(getFirstWord(control), getUseCount(control) + 1);
