@@ -3,7 +3,7 @@ import { convertSecondsToTicks, TICKS_PER_SECOND } from '../units';
 import type { BreathRecord } from './breath-record';
 import type { Readouts } from './readouts';
 
-export const SILENCE_DURATION_S = 120;
+const SILENCE_DURATION_S = 120;
 
 /** Irregular breathing would make an alarm flap if one value in range cleared it. */
 const CLEARING_TICKS = convertSecondsToTicks(30);
@@ -96,9 +96,9 @@ export class Alarms {
   /** Compares the values as displayed, in whole numbers. */
   checkVitals(tick: number, readouts: Readouts, { alarmLimits }: CompleteScenario): void {
     const spo2 = Math.round(readouts.spo2);
-    const etco2 = Math.round(readouts.etco2 ?? 0);
+    const etco2 = readouts.etco2 ?? 0;
     this.evaluate('lowSpo2', tick, spo2 < alarmLimits.lowSpo2Percent, spo2, alarmLimits.lowSpo2Percent);
-    this.evaluate('highEtco2', tick, etco2 > alarmLimits.highEtco2MmHg, etco2, alarmLimits.highEtco2MmHg);
+    this.evaluate('highEtco2', tick, Math.round(etco2) > alarmLimits.highEtco2MmHg, etco2, alarmLimits.highEtco2MmHg);
   }
 
   checkApnoea(tick: number, isApnoeic: boolean, limitS: number): void {

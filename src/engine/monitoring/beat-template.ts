@@ -29,7 +29,7 @@ function createBeatTemplate(tickCount: number): BeatTemplate {
   const samplePulse = (delayS: number, computeShape: (ejectionTimes: number) => number): number[] => {
     const ejectionS = 0.32 * intervalScale;
     const endValue = computeShape(periodS / ejectionS);
-    return normalise(
+    return normalizeRange(
       timesFromRWaveS.map((timeS) => {
         const sinceFootS = (timeS - delayS + 2 * periodS) % periodS;
         // Subtracting a ramp makes the pulse end where the next one starts.
@@ -76,7 +76,7 @@ function computeGaussian(value: number, mean: number, standardDeviation: number)
   return Math.exp(-0.5 * ((value - mean) / standardDeviation) ** 2);
 }
 
-function normalise(values: number[]): number[] {
+function normalizeRange(values: number[]): number[] {
   const min = Math.min(...values);
   const span = Math.max(...values) - min;
   return values.map((value) => (value - min) / span);

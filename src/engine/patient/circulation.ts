@@ -1,7 +1,7 @@
 import type { PatientCondition } from './condition';
 import type { PatientProfile } from './profile';
 
-/** Mean arterial pressure below which the heart rate rises and the display highlights the number. */
+/** Mean arterial pressure below which the heart rate rises. */
 export const LOW_MEAN_BP_MMHG = 65;
 
 const MIN_MEAN_BP_MMHG = 25;

@@ -25,11 +25,13 @@ export type TreatmentType = (typeof TREATMENT_TYPES)[number];
 /** From 0 (absent) to 1 (fully developed). */
 export type ComplicationSeverities = Record<ComplicationType, number>;
 
+export const BRONCHODILATOR_ACTION_S = 60;
+
 const COURSES: Record<ComplicationType, { treatment: TreatmentType; onsetS: number; recoveryS: number }> = {
   disconnection: { treatment: 'reconnect', onsetS: 0, recoveryS: 0 },
   cuffLeak: { treatment: 'inflateCuff', onsetS: 0, recoveryS: 0 },
   tubeObstruction: { treatment: 'suction', onsetS: 0, recoveryS: 0 },
-  bronchospasm: { treatment: 'bronchodilator', onsetS: 0, recoveryS: 60 },
+  bronchospasm: { treatment: 'bronchodilator', onsetS: 0, recoveryS: BRONCHODILATOR_ACTION_S },
   endobronchialIntubation: { treatment: 'withdrawTube', onsetS: 0, recoveryS: 0 },
   tensionPneumothorax: { treatment: 'decompress', onsetS: 20, recoveryS: 0 },
 };

@@ -5,8 +5,6 @@ import type { BreathPhase, Ventilator } from './ventilator';
 export const HOLD_DURATION_S = 2;
 
 const HOLD_TICKS = convertSecondsToTicks(HOLD_DURATION_S);
-/** Below this driving pressure the quotient for compliance is noise. */
-const MIN_DRIVING_PRESSURE_CMH2O = 0.5;
 
 export type HoldKind = 'inspiratory' | 'expiratory';
 
@@ -20,24 +18,20 @@ export type InspiratoryHoldResult = HoldOutcome & {
   pplatCmH2O: number;
   /** Elastic pressure when this breath began: what an expiratory hold would have read. */
   totalPeepCmH2O: number;
-  drivingPressureCmH2O: number;
   volumeMl: number;
-  complianceMlPerCmH2O: number | null;
-  /** Null in a pressure breath, whose flow is not constant. So is the resistance. */
+  /** Null in a pressure breath, whose flow is not constant. */
   flowLps: number | null;
-  resistanceCmH2OPerLps: number | null;
 };
 
 export type ExpiratoryHoldResult = HoldOutcome & {
   totalPeepCmH2O: number;
   setPeepCmH2O: number;
-  autoPeepCmH2O: number;
 };
 
 export type HoldResults = { inspiratory: InspiratoryHoldResult | null; expiratory: ExpiratoryHoldResult | null };
 
 /** The breath in progress, as the monitor has measured it. */
-type BreathSoFar = { volumeMl: number; startElasticPressureCmH2O: number };
+type PartialBreath = { volumeMl: number; startElasticPressureCmH2O: number };
 
 const PHASE_BEFORE_HOLD: Record<HoldKind, BreathPhase> = { inspiratory: 'insp', expiratory: 'exp' };
 
@@ -79,7 +73,7 @@ export class Hold {
     return true;
   }
 
-  step(tick: number, muscleCmH2O: number, breath: BreathSoFar): void {
+  step(tick: number, muscleCmH2O: number, breath: PartialBreath): void {
     this.circuit.stepOccluded(muscleCmH2O);
     if (this.circuit.leakLpsPerCmH2O > 0) this.unreliableReason = 'leak';
     else if (muscleCmH2O > 0) this.unreliableReason ??= 'effort';
@@ -95,27 +89,19 @@ export class Hold {
     this.status = null;
   }
 
-  private measurePlateau(outcome: HoldOutcome, breath: BreathSoFar): InspiratoryHoldResult {
-    const pplatCmH2O = this.circuit.pawCmH2O;
-    const drivingPressureCmH2O = pplatCmH2O - breath.startElasticPressureCmH2O;
+  private measurePlateau(outcome: HoldOutcome, breath: PartialBreath): InspiratoryHoldResult {
     const hasConstantFlow = this.ventilator.plan.delivery.control === 'volume' && this.closingFlowLps > 0;
     return {
       ...outcome,
       endInspPressureCmH2O: this.closingPawCmH2O,
-      pplatCmH2O,
+      pplatCmH2O: this.circuit.pawCmH2O,
       totalPeepCmH2O: breath.startElasticPressureCmH2O,
-      drivingPressureCmH2O,
       volumeMl: breath.volumeMl,
-      complianceMlPerCmH2O:
-        drivingPressureCmH2O >= MIN_DRIVING_PRESSURE_CMH2O ? breath.volumeMl / drivingPressureCmH2O : null,
       flowLps: hasConstantFlow ? this.closingFlowLps : null,
-      resistanceCmH2OPerLps: hasConstantFlow ? (this.closingPawCmH2O - pplatCmH2O) / this.closingFlowLps : null,
     };
   }
 
   private measureTotalPeep(outcome: HoldOutcome): ExpiratoryHoldResult {
-    const totalPeepCmH2O = this.circuit.pawCmH2O;
-    const setPeepCmH2O = this.closingBaselineCmH2O;
-    return { ...outcome, totalPeepCmH2O, setPeepCmH2O, autoPeepCmH2O: Math.max(0, totalPeepCmH2O - setPeepCmH2O) };
+    return { ...outcome, totalPeepCmH2O: this.circuit.pawCmH2O, setPeepCmH2O: this.closingBaselineCmH2O };
   }
 }

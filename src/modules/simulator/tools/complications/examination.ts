@@ -1,10 +1,15 @@
 import { COMPLICATIONS, EXAMINATION, TREATMENTS, type Findings } from '@/content/complications';
-import { convertSecondsToTicks, DEFAULT_ALARM_LIMITS, type SimState, type TreatmentType } from '@/engine';
+import {
+  BRONCHODILATOR_ACTION_S,
+  convertSecondsToTicks,
+  DEFAULT_ALARM_LIMITS,
+  type SimState,
+  type TreatmentType,
+} from '@/engine';
 
 export type Examination = Record<'chest' | 'breathSounds' | 'tube' | 'circuit', string>;
 
-/** The time over which the engine reverses bronchospasm. */
-const BRONCHODILATOR_TICKS = convertSecondsToTicks(60);
+const BRONCHODILATOR_TICKS = convertSecondsToTicks(BRONCHODILATOR_ACTION_S);
 
 function isBronchospasmEasing({ events, tick }: SimState): boolean {
   return events.some(

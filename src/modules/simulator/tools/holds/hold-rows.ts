@@ -22,6 +22,9 @@ const PRESSURE_PRECISION = 1;
 const SMALL_FLOW_LPS = 0.3;
 const SMALL_COMPLIANCE_ML_PER_CMH2O = 20;
 
+/** Below this driving pressure the quotient for compliance is noise. */
+const MIN_DRIVING_PRESSURE_CMH2O = 0.5;
+
 function roundPressure(pressureCmH2O: number): number {
   return roundToPrecision(pressureCmH2O, PRESSURE_PRECISION);
 }
@@ -78,7 +81,9 @@ function buildInspiratoryRows(result: InspiratoryHoldResult): HoldRow[] {
   return [
     createReadingRow('Pplat', 'Pressure in the full lung, with no flow', pplatCmH2O),
     ...elasticRows.map((row) =>
-      result.complianceMlPerCmH2O === null ? createMissingRow(row.name, 'Pplat was not clearly above total PEEP') : row,
+      drivingCmH2O < MIN_DRIVING_PRESSURE_CMH2O
+        ? createMissingRow(row.name, 'Pplat was not clearly above total PEEP')
+        : row,
     ),
     buildResistanceRow(result),
   ];
