@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, fontScaleLimits, panelColors, radii, shadows, space } from '@/shared/theme';
@@ -20,11 +20,12 @@ type SnackbarProps = {
   action?: ButtonAction;
   /** Called on timeout; the caller then unmounts the Snackbar. A new `message` or `key` restarts the timeout. */
   onDismiss: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** `top` covers the header of a screen whose stepper is at the bottom. */
+  edge?: 'top' | 'bottom';
 };
 
-/** Overlays the bottom of its parent: a screen, or a sheet's fixed body. */
-export function Snackbar({ message, action, onDismiss, style }: SnackbarProps): ReactElement {
+/** Overlays an edge of its parent: a screen, or a sheet's fixed body. */
+export function Snackbar({ message, action, onDismiss, edge = 'bottom' }: SnackbarProps): ReactElement {
   const progress = useTransitionProgress(true);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useAnnouncement(message);
@@ -44,7 +45,7 @@ export function Snackbar({ message, action, onDismiss, style }: SnackbarProps): 
   }, [message, timeoutMs]);
 
   return (
-    <Animated.View style={[styles.snackbar, !action && styles.inert, style, fadeStyle]}>
+    <Animated.View style={[styles.snackbar, !action && styles.inert, styles[edge], fadeStyle]}>
       <Typography
         role="status"
         variant="detailMedium"
@@ -64,7 +65,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     backgroundColor: panelColors.selected,
     boxShadow: shadows.floating,
   },
+  top: { top: 2 },
+  bottom: { bottom: space.md },
   inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
 });

@@ -36,6 +36,7 @@ export function SavePresetSheet({ isOpen, onClose, scenario }: SavePresetSheetPr
       {savedPreset && (
         <Snackbar
           key={savedPreset.id}
+          edge="top"
           message={`Saved “${savedPreset.name}” to Presets`}
           onDismiss={() => setSavedPreset(null)}
         />

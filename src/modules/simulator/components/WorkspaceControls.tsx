@@ -33,7 +33,7 @@ export function WorkspaceControls({ layout, isTutorial }: WorkspaceControlsProps
       persistentScrollbar
       contentContainerStyle={styles.content}
     >
-      <ToolsSlot isTutorial={isTutorial} hasRoomForBoth={layout === 'tablet'}>
+      <ToolsSlot isTutorial={isTutorial} layout={layout}>
         {/* Hidden and not unmounted, so that the selected setting survives a freeze. */}
         <View style={isFrozen && styles.hidden}>
           {!isTutorial && layout !== 'shortPhone' && <FirstVisitTip placement="inline" />}

@@ -64,8 +64,8 @@ function ControlEditor({ controlKey, ...controlProps }: ControlProps & { control
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 0 },
-  cardWithModeTile: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 3 },
+  cardWithModeTile: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: 0 },
   tileEditor: { paddingVertical: space.xs },
   rowEditor: {
     marginTop: space.xs,

@@ -3,32 +3,38 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { space } from '@/shared/theme';
 
+import type { WorkspaceLayout } from '../components/use-workspace-layout';
 import { useSessionState } from '../session/SessionProvider';
 import { ToolsCard } from './ToolsCard';
 
-const UNCONSTRAINED_HEIGHT_PT = 232;
+const TABLET_CARD_HEIGHT_PT = 232;
 
 type ToolsSlotProps = {
   isTutorial: boolean;
-  /** Opens Tools above `children`, which stay in view. */
-  hasRoomForBoth: boolean;
+  layout: WorkspaceLayout;
   children: ReactNode;
 };
 
-/** Shows `children`, or while Tools is open a card of the same height, so that the traces keep their size. */
-export function ToolsSlot({ isTutorial, hasRoomForBoth, children }: ToolsSlotProps): ReactElement {
+/**
+ * While Tools is open, its card replaces `children` at the same height, so that the traces keep their size.
+ * A tablet shows the card above them.
+ */
+export function ToolsSlot({ isTutorial, layout, children }: ToolsSlotProps): ReactElement {
   const page = useSessionState((state) => state.toolsPage);
-  const [height, setHeight] = useState(0);
+  const [measurement, setMeasurement] = useState({ layout, height: 0 });
+  const hasRoomForBoth = layout === 'tablet';
+  // Hidden children are not measured again after a rotation or a resize.
+  const height = measurement.layout === layout ? measurement.height : 0;
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > 0) setHeight(layout.height);
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height > 0) setMeasurement({ layout, height: nativeEvent.layout.height });
   }
 
   return (
     <>
       {page !== null && (
         <View style={hasRoomForBoth && styles.aboveChildren}>
-          <ToolsCard page={page} isTutorial={isTutorial} height={hasRoomForBoth ? UNCONSTRAINED_HEIGHT_PT : height} />
+          <ToolsCard page={page} isTutorial={isTutorial} height={hasRoomForBoth ? TABLET_CARD_HEIGHT_PT : height} />
         </View>
       )}
       <View style={page !== null && !hasRoomForBoth && styles.hidden} onLayout={handleLayout}>

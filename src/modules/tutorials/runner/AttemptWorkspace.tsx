@@ -1,6 +1,5 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SessionProvider, SimulatorWorkspace } from '@/modules/simulator';
@@ -57,7 +56,7 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
         />
       </SessionProvider>
       {saveError !== null && isStepRunning && !isSaveErrorDismissed && (
-        <Snackbar message={saveError} onDismiss={() => setIsSaveErrorDismissed(true)} style={styles.snackbar} />
+        <Snackbar message={saveError} onDismiss={() => setIsSaveErrorDismissed(true)} edge="top" />
       )}
       <FeedbackSheet session={session} />
       <ConfirmDialog
@@ -82,8 +81,3 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Covers the header, because at the bottom it would cover the stepper.
-  snackbar: { top: 2, bottom: 'auto' },
-});
