@@ -21,7 +21,8 @@ type FrozenLoopsProps = { breaths: readonly FrozenBreath[]; breath: FrozenBreath
 export function FrozenLoops({ breaths, breath, cursorIndex }: FrozenLoopsProps): ReactElement {
   const referenceLoop = useSessionState((state) => state.referenceLoop);
   const referenceBreaths = referenceLoop ? [createReferenceBreath(referenceLoop)] : [];
-  const selectedBreaths: LoopBreath[] = breath ? [{ samples: breath.samples, variant: 'filled' }] : [];
+  const hasLoops = breath !== undefined && breath.status !== 'disconnected';
+  const selectedBreaths: LoopBreath[] = hasLoops ? [{ samples: breath.samples, variant: 'filled' }] : [];
   const scales = fitBreathScales([...referenceBreaths, ...breaths]);
   const loops = createBreathLoops([...referenceBreaths, ...selectedBreaths], scales);
 
@@ -29,13 +30,14 @@ export function FrozenLoops({ breaths, breath, cursorIndex }: FrozenLoopsProps):
     <LoopChart
       loops={loops}
       summary={describeLoops(breath)}
-      markedIndex={breath && cursorIndex - breath.startIndex + 1}
+      markedIndex={hasLoops ? cursorIndex - breath.startIndex + 1 : undefined}
     />
   );
 }
 
 function describeLoops(breath: FrozenBreath | undefined): string {
   if (!breath) return 'No loops: there is no breath at the cursor.';
+  if (breath.status === 'disconnected') return 'No loops: a disconnection interrupted this breath.';
   const ranges = BREATH_CHANNELS.map((channel) => {
     const { title, unit } = getChannelFormat(channel);
     const { min, max } = computeExtent(breath.samples[channel]);

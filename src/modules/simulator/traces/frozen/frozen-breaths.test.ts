@@ -68,3 +68,11 @@ it('marks a breath that a disconnection interrupted', () => {
 
   expect(freezeAfter(session, 600).map(({ status }) => status)).toContain('disconnected');
 });
+
+it('marks the current breath while the circuit is still open', () => {
+  const session = createSession();
+  session.advanceTicks(50);
+  session.startComplication('disconnection');
+
+  expect(freezeAfter(session, 300).at(-1).status).toBe('disconnected');
+});

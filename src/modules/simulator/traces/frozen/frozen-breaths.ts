@@ -2,6 +2,7 @@ import { convertSecondsToTicks, type BreathFinding, type BreathKind } from '@/en
 import { readBreathSamples, type BreathSamples } from '@/shared/charts/breath-loops';
 import { computeExtent } from '@/shared/charts/scale';
 
+import { isCurrentBreathInterrupted } from '../disconnection';
 import type { TraceSource } from '../lane-templates';
 
 /** Indexes count samples from the start of the frozen window. */
@@ -37,7 +38,7 @@ export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleC
   const currentBreath = {
     kind: snapshot.currentBreathKind,
     findings: [],
-    status: 'inProgress' as const,
+    status: isCurrentBreathInterrupted(snapshot) ? ('disconnected' as const) : ('inProgress' as const),
     startTick: snapshot.currentBreathStartTick,
     endTick: snapshot.tick,
   };

@@ -1,3 +1,4 @@
+import { getTreatment } from '@/engine';
 import { createBreathLoops } from '@/shared/charts/breath-loops';
 import { buildLoopScene } from '@/shared/charts/loop-scene';
 import { createSession } from '@test/create-session';
@@ -31,6 +32,21 @@ it('does not keep the breath that a disconnection interrupts', () => {
   session.advanceTicks(300);
 
   expect(readLiveBreaths(session.getState())).toEqual([]);
+});
+
+it('draws nothing after a reconnection until a new breath is on display', () => {
+  const session = createSession();
+  session.advanceTicks(100);
+  session.startComplication('disconnection');
+  session.advanceTicks(300);
+  session.applyTreatment(getTreatment('disconnection'));
+
+  const drawnBreaths = Array.from({ length: 60 }, () => {
+    session.advanceTicks(10);
+    return readLiveBreaths(session.getState());
+  }).flat();
+
+  expect(drawnBreaths[0].samples.volume.length).toBeLessThan(15);
 });
 
 it('has no breath to draw or hold after a disconnection longer than the sample buffer', () => {

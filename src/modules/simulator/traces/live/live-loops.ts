@@ -8,6 +8,7 @@ import {
 import { projectPoint, type Plot } from '@/shared/charts/plot';
 import type { Point } from '@/shared/charts/scene';
 
+import { isCurrentBreathInterrupted } from '../disconnection';
 import type { TraceSource } from '../lane-templates';
 import { MAX_LAG_TICKS } from './display-clock';
 
@@ -16,11 +17,11 @@ export type LoopTails = { startTick: number; pointsByLoop: Point[][] };
 
 const PREVIOUS_BREATH_OPACITY = 0.5;
 
-/** The display lags the engine, so it can still be within an interrupted breath after the reconnection. */
-function wasDisconnectedSince({ activeAlarms, breaths }: TraceSource['snapshot'], tick: number): boolean {
+/** The display lags the engine, so it can still be within an interrupted breath that has ended. */
+function wasDisconnectedSince(snapshot: TraceSource['snapshot'], tick: number): boolean {
   return (
-    activeAlarms.some(({ type }) => type === 'disconnect') ||
-    breaths.some(({ wasDisconnected, endTick }) => wasDisconnected && endTick >= tick)
+    isCurrentBreathInterrupted(snapshot) ||
+    snapshot.breaths.some(({ wasDisconnected, endTick }) => wasDisconnected && endTick >= tick)
   );
 }
 

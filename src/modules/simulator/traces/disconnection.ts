@@ -1,0 +1,14 @@
+import { getTreatment, type SimState } from '@/engine';
+
+/** Whether the circuit is open, or was reconnected during the current breath. Such a breath has no meaningful loop. */
+export function isCurrentBreathInterrupted({ activeAlarms, events, currentBreathStartTick }: SimState): boolean {
+  return (
+    activeAlarms.some(({ type }) => type === 'disconnect') ||
+    events.some(
+      (event) =>
+        event.tick > currentBreathStartTick &&
+        event.type === 'treatment' &&
+        event.treatment === getTreatment('disconnection'),
+    )
+  );
+}
