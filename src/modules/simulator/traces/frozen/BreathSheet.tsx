@@ -39,7 +39,7 @@ function FindingCard({ name, sign, cause, remedy, topicId }: FindingText): React
     <Card style={styles.card}>
       <View style={styles.heading}>
         <Icon name="alert-outline" size={20} color={toneColors.warning.text} />
-        <Typography role="heading" variant="bodyStrong" color={toneColors.warning.text}>
+        <Typography role="heading" variant="bodyStrong" color={toneColors.warning.text} style={styles.name}>
           {name}
         </Typography>
       </View>
@@ -59,4 +59,5 @@ function FindingCard({ name, sign, cause, remedy, topicId }: FindingText): React
 const styles = StyleSheet.create({
   card: { gap: space.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 1 },
 });
