@@ -12,6 +12,13 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // jest-expo's mock of randomUUID returns undefined.
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
+// jest-expo mocks the iOS module on both platforms, and it has no performHapticsAsync.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
+
 // Fonts count as loaded from the first render. Otherwise every icon sets its state outside act().
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

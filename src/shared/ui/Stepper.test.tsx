@@ -5,12 +5,6 @@ import { Platform, Text } from 'react-native';
 
 import { Stepper } from './Stepper';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  performAndroidHapticsAsync: jest.fn(),
-  selectionAsync: jest.fn(),
-}));
-
 function RateStepper() {
   const [rateBpm, setRateBpm] = useState(10);
   return (
