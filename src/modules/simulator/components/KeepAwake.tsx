@@ -1,12 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, type ReactElement } from 'react';
 
 import { usePrefs } from '@/storage';
 
+/** One tag is enough, because only one screen is focused at a time. */
+const WAKE_LOCK_TAG = 'simulator';
+
+function releaseWakeLock(): void {
+  // On Android, deactivation and activation both reject while there is no activity.
+  deactivateKeepAwake(WAKE_LOCK_TAG).catch(() => undefined);
+}
+
 function WakeLock(): null {
-  // Releasing the lock rejects on Android once the activity has gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    // A rejected release leaves its tag registered, and Android sets the window flag only when no tag is registered.
+    releaseWakeLock();
+    activateKeepAwakeAsync(WAKE_LOCK_TAG).catch(() => undefined);
+    return releaseWakeLock;
+  }, []);
   return null;
 }
 

@@ -10,7 +10,7 @@ import { ADVANCE_INTERVAL_MS } from '../session/controller';
 import { SimulatorWorkspace } from './SimulatorWorkspace';
 
 const mockOnTracesRender = jest.fn();
-const mockWakeLock = { isHeld: false };
+const mockWakeLock = { isHeld: false, hasActivity: true, tags: new Set() };
 
 jest.mock('../traces/VentilatorTraces', () => {
   const React = jest.requireActual('react');
@@ -24,12 +24,17 @@ jest.mock('../traces/VentilatorTraces', () => {
   };
 });
 
+// Behaves like the Android module: the tags outlive the activity, whose window holds the lock.
 jest.mock('expo-keep-awake', () => ({
-  useKeepAwake: () =>
-    jest.requireActual('react').useEffect(() => {
-      mockWakeLock.isHeld = true;
-      return () => (mockWakeLock.isHeld = false);
-    }, []),
+  async activateKeepAwakeAsync(tag) {
+    if (mockWakeLock.tags.size === 0) mockWakeLock.isHeld = true;
+    mockWakeLock.tags.add(tag);
+  },
+  async deactivateKeepAwake(tag) {
+    if (!mockWakeLock.hasActivity) throw new Error('The current activity is no longer available');
+    mockWakeLock.tags.delete(tag);
+    if (mockWakeLock.tags.size === 0) mockWakeLock.isHeld = false;
+  },
 }));
 
 function setAppState(appState) {
@@ -134,6 +139,17 @@ describe('wake lock', () => {
 
     act(() => navigationRef.navigate('Settings'));
     expect(mockWakeLock.isHeld).toBe(false);
+  });
+
+  it('is held again after Android recreates the activity', async () => {
+    await renderWithSession(<SimulatorWorkspace />, { prefs: { keepAwake: true } });
+    Object.assign(mockWakeLock, { isHeld: false, hasActivity: false });
+    screen.unmount();
+
+    mockWakeLock.hasActivity = true;
+    await renderWithSession(<SimulatorWorkspace />, { prefs: { keepAwake: true } });
+
+    expect(mockWakeLock.isHeld).toBe(true);
   });
 
   it('is not held when the preference is off', async () => {
