@@ -12,6 +12,11 @@ export function ModelLimitations(): ReactElement {
         description="They settle about two minutes after a change. A real patient takes much longer, especially for CO₂."
       />
       <IconRow
+        icon="molecule-co2"
+        title="EtCO₂ is more trustworthy here"
+        description="In a real patient it reads falsely low when breaths are very shallow or cardiac output falls."
+      />
+      <IconRow
         icon="lungs"
         title="The lungs are one compartment"
         description="Real diseased lungs are uneven: one region can overdistend while another stays collapsed."
