@@ -3,6 +3,8 @@ import { runToCompletion } from '@/shared/run-in-slices';
 
 /** Covers the alternation of mandatory and supported breaths at SIMV's lowest rate. */
 const SAMPLED_DURATION_S = 15;
+/** Effort that follows PaCO2 outlasts the run-up: missed efforts can cease once CO2 has risen enough. */
+const EFFORT_SETTLING_S = 90;
 
 /** `readouts` is empty until `steps` is exhausted. */
 type Forecast = Readonly<{ steps: Iterator<void, void>; readouts: readonly Readouts[] }>;
@@ -11,11 +13,13 @@ const forecastsByScenario = new WeakMap<Scenario, Forecast>();
 
 function* collectReadouts(scenario: Scenario, output: Readouts[]): Generator<void, void> {
   const simulation = yield* settleSimulation(scenario);
-  for (let elapsedS = 0; elapsedS < SAMPLED_DURATION_S; elapsedS += 1) {
+  const settlingS = scenario.patient.restingPaco2MmHg === undefined ? 0 : EFFORT_SETTLING_S;
+  for (let elapsedS = 0; elapsedS < settlingS + SAMPLED_DURATION_S; elapsedS += 1) {
     simulation.advanceSeconds(1);
     yield;
   }
-  output.push(...simulation.getState().trend.map(({ readouts }) => readouts));
+  const settledTrend = simulation.getState().trend.slice(settlingS);
+  output.push(...settledTrend.map(({ readouts }) => readouts));
 }
 
 function getOrCreateForecast(scenario: Scenario): Forecast {

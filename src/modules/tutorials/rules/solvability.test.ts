@@ -116,3 +116,12 @@ it.each(TUTORIALS)('$id ends without an alarm when every step is solved', (tutor
   expect(run.phase).toBe('finished');
   expect(simulation.getState().activeAlarms).toEqual([]);
 });
+
+it.each([
+  { pressureSupportCmH2O: 17, triggerFlowLpm: 4 },
+  { pressureSupportCmH2O: 17, triggerFlowLpm: 3, peepCmH2O: 5 },
+])('passes an immediate Check of %j, whose missed efforts cease as PaCO2 rises', (changes) => {
+  const player = new TutorialPlayer(getTutorial('copd-missed-efforts'));
+
+  expect(player.applySettings(changes).completeCheck().run.phase).toBe('passed');
+});
