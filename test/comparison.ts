@@ -1,11 +1,17 @@
 import fc from 'fast-check';
 
 import { getPatient, PATIENTS } from '@/content/patients';
-import { createScenario, getSettingRange, NUMERIC_SETTING_KEYS, validateSettings, VENT_MODES } from '@/engine';
+import {
+  createScenario,
+  getSettingRange,
+  NUMERIC_SETTING_KEYS,
+  runToCompletion,
+  validateSettings,
+  VENT_MODES,
+} from '@/engine';
 import { measureScenario } from '@/modules/compare/outcome/measure-scenario';
 import { transferSettings } from '@/modules/compare/sides';
 import { snapToStep } from '@/shared/format';
-import { runToCompletion } from '@/shared/run-in-slices';
 
 export function measurePatient(patientId, settings = {}, alarmLimits = {}) {
   return runToCompletion(measureScenario(createScenario(getPatient(patientId), settings, alarmLimits)));

@@ -13,6 +13,7 @@ export { BRONCHODILATOR_ACTION_S, COMPLICATION_TYPES, getTreatment, TREATMENT_TY
 export type { ComplicationType, TreatmentType } from './patient/complications';
 export type { Vitals } from './patient/physiology';
 export * from './patient/profile';
+export { runToCompletion } from './run-to-completion';
 export * from './scenario';
 export type { SimState, Simulation } from './simulation';
 export * from './steady-state';

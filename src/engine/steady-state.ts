@@ -1,5 +1,6 @@
 import { Model } from './model';
 import { validateAlarmLimits } from './monitoring/alarm-limits';
+import { runToCompletion } from './run-to-completion';
 import type { Scenario } from './scenario';
 import { Simulation } from './simulation';
 import { TICKS_PER_SECOND } from './units';
@@ -46,8 +47,5 @@ export function* settleSimulation(scenario: Scenario, options: LoadOptions = {})
 
 /** Returns the patient at steady state, with full traces and readouts. Throws a RangeError on an invalid scenario. */
 export function loadSimulation(scenario: Scenario, options: LoadOptions = {}): Simulation {
-  const runUp = settleSimulation(scenario, options);
-  let result = runUp.next();
-  while (!result.done) result = runUp.next();
-  return result.value;
+  return runToCompletion(settleSimulation(scenario, options));
 }

@@ -35,10 +35,3 @@ export function runInSlices<Result>(task: Iterator<void, Result>, onComplete: (r
     scheduleSlice();
   };
 }
-
-/** Runs the remaining steps of `task` synchronously. */
-export function runToCompletion<Result>(task: Iterator<void, Result>): Result {
-  let step = task.next();
-  while (!step.done) step = task.next();
-  return step.value;
-}

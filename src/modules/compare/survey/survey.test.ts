@@ -1,6 +1,5 @@
 import { getPatient } from '@/content/patients';
-import { createScenario } from '@/engine';
-import { runToCompletion } from '@/shared/run-in-slices';
+import { createScenario, runToCompletion } from '@/engine';
 
 import { measureScenario } from '../outcome/measure-scenario';
 import { transferSettings } from '../sides';

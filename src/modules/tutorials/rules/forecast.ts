@@ -1,5 +1,4 @@
-import { settleSimulation, type Readouts, type Scenario } from '@/engine';
-import { runToCompletion } from '@/shared/run-in-slices';
+import { runToCompletion, settleSimulation, type Readouts, type Scenario } from '@/engine';
 
 /** Covers the alternation of mandatory and supported breaths at SIMV's lowest rate. */
 const SAMPLED_DURATION_S = 15;
