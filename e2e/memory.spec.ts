@@ -5,26 +5,22 @@ import { pauseClock } from './support/clock';
 
 const DURATION_S = Number(process.env.MEMORY_DURATION_S ?? 24);
 
-/** The controls that lead from the waveforms through every other live view, and back. */
+/** The controls that lead from the waveforms through every other view, and back. */
 const VIEW_CYCLE = [
   { role: 'tab', name: 'Loops' },
   { role: 'tab', name: 'Trends' },
   { role: 'tab', name: 'Waveforms' },
   { role: 'button', name: 'Swap view' },
   { role: 'button', name: 'Swap view' },
+  { role: 'button', name: 'Freeze' },
+  { role: 'button', name: 'Unfreeze' },
 ] as const;
 
 const VIEW_DURATION_S = Math.min(20, DURATION_S / 2 / VIEW_CYCLE.length);
 const CYCLES_PER_HALF = Math.round(DURATION_S / 2 / VIEW_CYCLE.length / VIEW_DURATION_S);
 
-/**
- * `noiseBytes` covers JIT code and the trend filling up. The other two cover leaks in the web build of React Native
- * Skia 2.6.2, which keeps each unmounted canvas (Shopify/react-native-skia#3924) and the paints of each redraw.
- */
-const GROWTH_LIMITS = {
-  heap: { noiseBytes: 1_500_000, bytesPerSwap: 60_000, bytesPerSecond: 0 },
-  wasm: { noiseBytes: 150_000, bytesPerSwap: 110_000, bytesPerSecond: 8000 },
-};
+/** The heap's limit covers JIT code and the trend filling up. Neither limit depends on the duration. */
+const MAX_GROWTH_BYTES = { heap: 1_500_000, wasm: 150_000 };
 
 /** Runs in the page. The heap's length would hide a leak, because CanvasKit starts with 128 MB. */
 function measureWasmBytes() {
@@ -61,7 +57,7 @@ async function cycleThroughViews(page: Page) {
   }
 }
 
-test(`${DURATION_S} s of live traces and view swaps add no memory beyond Skia's known leaks`, async ({ page }) => {
+test(`memory levels off over ${DURATION_S} s of live traces and view swaps`, async ({ page }) => {
   test.setTimeout(180_000 + 2000 * DURATION_S);
   await openApp(page);
   const session = await page.context().newCDPSession(page);
@@ -74,9 +70,6 @@ test(`${DURATION_S} s of live traces and view swaps add no memory beyond Skia's 
 
   console.table({ midwayBytes, finalBytes });
   for (const kind of ['heap', 'wasm'] as const) {
-    const { noiseBytes, bytesPerSwap, bytesPerSecond } = GROWTH_LIMITS[kind];
-    const limitBytes =
-      noiseBytes + bytesPerSwap * VIEW_CYCLE.length * CYCLES_PER_HALF + (bytesPerSecond * DURATION_S) / 2;
-    expect.soft(finalBytes[kind] - midwayBytes[kind], `${kind} growth in bytes`).toBeLessThan(limitBytes);
+    expect.soft(finalBytes[kind] - midwayBytes[kind], `${kind} growth in bytes`).toBeLessThan(MAX_GROWTH_BYTES[kind]);
   }
 });
