@@ -2,8 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from './playwright.config';
 
-// SCENE and SIZE are regular expressions, and SCALE is the pixel ratio:
-// SCENE='^tools|frozen' SIZE=360 SCALE=2 npm run capture:screenshots
+// SCENE and SIZE are regular expressions, SCALE is the pixel ratio and FONT_SCALE the system font scale:
+// SCENE='^tools|frozen' SIZE=360 SCALE=2 FONT_SCALE=1.3 npm run capture:screenshots
 export default defineConfig({
   ...baseConfig,
   testMatch: 'screenshots.capture.ts',

@@ -9,6 +9,7 @@ import { createElement } from 'react';
 
 import { installAccessibilityStandIns } from './preview-accessibility';
 import { createPreviewStore, executeSql } from './preview-store';
+import { installTextStandIns } from './preview-text';
 
 /** `?appVersion=2.0.0` simulates an update. `createPreviewStore` describes the other query parameters. */
 async function startPreview(): Promise<void> {
@@ -18,6 +19,7 @@ async function startPreview(): Promise<void> {
   window.store = store;
   window.executeSql = executeSql;
   installAccessibilityStandIns();
+  installTextStandIns();
 
   // Skia binds to the global CanvasKit when its module is evaluated, so the app is imported afterwards.
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });

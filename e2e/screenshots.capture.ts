@@ -7,6 +7,8 @@ const STEP_DISPLAY_NAME = '390x844';
 
 const sizePattern = new RegExp(process.env.SIZE ?? '.');
 const scenePattern = new RegExp(process.env.SCENE ?? '.');
+const fontScale = Number(process.env.FONT_SCALE ?? 1);
+const directorySuffix = fontScale === 1 ? '' : `-font-${fontScale}`;
 const displayNames = DISPLAY_NAMES.filter((name) => sizePattern.test(name));
 
 for (const group of SCENE_GROUPS) {
@@ -17,9 +19,9 @@ for (const group of SCENE_GROUPS) {
 
     async function captureScene(id: string) {
       for (const displayName of displayNames) {
-        await emulateDisplay(displayName);
+        await emulateDisplay(displayName, fontScale);
         await page.evaluate(() => window.setFramesSuspended(true));
-        await page.screenshot({ path: `screenshots/${displayName}/${id}.png` });
+        await page.screenshot({ path: `screenshots/${displayName}${directorySuffix}/${id}.png` });
       }
       await emulateDisplay(STEP_DISPLAY_NAME);
     }

@@ -14,21 +14,26 @@ export type DisplayName = keyof typeof DISPLAYS;
 
 export const DISPLAY_NAMES = Object.keys(DISPLAYS) as DisplayName[];
 
-/** Returns a function that gives `page` the size and the safe-area insets of a display. */
+/** Returns a function that gives `page` the size and the safe-area insets of a display, and a system font scale. */
 export async function createDisplayEmulator(page: Page) {
   const session = await page.context().newCDPSession(page);
 
-  return async (displayName: DisplayName) => {
+  return async (displayName: DisplayName, fontScale = 1) => {
     const { insets, ...viewport } = DISPLAYS[displayName];
     await page.evaluate(() => window.setFramesSuspended(true));
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    await page.evaluate((scale) => {
+      document.documentElement.style.fontSize = `${scale}rem`;
+      window.visualViewport!.dispatchEvent(new Event('resize'));
+    }, fontScale);
     // The preview reads its insets at the end of a CSS transition, and measures its charts in a later layout pass.
     await page.evaluate(async () => {
       const transitions = document.getAnimations().filter((animation) => animation instanceof CSSTransition);
       await Promise.allSettled(transitions.map(({ finished }) => finished));
     });
     await advanceTime(page, 0.1);
+    await page.evaluate(() => window.shrinkFittedText());
     await advanceTime(page, 0.1);
   };
 }
