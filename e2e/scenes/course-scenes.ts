@@ -2,7 +2,7 @@ import { advanceTime } from '../support';
 import { stepSetting } from '../support/simulator';
 import { beginTutorial, completeCheck, continueTutorial, passStep } from '../support/tutorials';
 import { createRelaunchOptions, type SceneGroup } from './scene';
-import { pressButtons, selectTab } from './steps';
+import { pressButtons, scrollToHeading, selectTab } from './steps';
 
 export const COURSE_SCENES: SceneGroup[] = [
   {
@@ -62,11 +62,14 @@ export const COURSE_SCENES: SceneGroup[] = [
       'no-results': (page) => page.getByRole('searchbox').fill('dialysis'),
       search: (page) => page.getByRole('searchbox').fill('pressure support'),
       article: (page) => pressButtons(page, /^Pressure support\./),
-      'article-steps': (page) =>
-        page.getByRole('heading', { name: 'Try this' }).evaluate((heading) => heading.scrollIntoView()),
+      'article-steps': (page) => scrollToHeading(page, 'Try this'),
       async 'linked-topic'(page) {
         await pressButtons(page, 'Open in simulator');
         await selectTab(page, 'Learn');
+      },
+      async 'longest-title'(page) {
+        await page.getByRole('searchbox').fill('prvc');
+        await pressButtons(page, /^Pressure-regulated volume control\./);
       },
     },
   },

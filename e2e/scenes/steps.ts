@@ -10,6 +10,10 @@ export async function selectTab(page: Page, name: string | RegExp) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
 
+export async function scrollToHeading(page: Page, name: string) {
+  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
+}
+
 /** Makes every later call of the store's `method` stay pending. */
 export async function blockStoreRead(page: Page, method: 'listPresets' | 'listAttempts') {
   await page.evaluate((name) => {

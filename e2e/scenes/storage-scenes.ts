@@ -1,13 +1,14 @@
+import { TUTORIALS } from '@/content/tutorials';
 import { createAttempt, createPreset, createTimestamp } from '@test/record-factories';
 
 import { failNextStoreCall } from '../support';
+import { crashProgressScreen } from '../support/crash';
 import { createRelaunchOptions, type SceneGroup } from './scene';
 import { blockStoreRead, pressButtons, selectTab } from './steps';
 
-const PRESETS = [
-  createPreset({ id: 'longest-name', name: 'Wednesday ward round: ARDS with low PEEP' }),
-  createPreset(),
-];
+const LONGEST_PRESET_NAME = 'Wednesday “WARD ROUND” 🫁 with HIGH PEEP!';
+
+const PRESETS = [createPreset(), createPreset({ id: 'preset-2', name: 'Bed 4' })];
 
 const ATTEMPTS = [
   createAttempt({ tutorialId: 'pressure-control', stepScores: [10, 5, 10], totalScore: 83 }),
@@ -16,13 +17,20 @@ const ATTEMPTS = [
   createAttempt({ tutorialId: 'first-settings', stepScores: [10, 10, 10, 10], totalScore: 100 }),
 ].map((attempt, index) => ({ ...attempt, id: `attempt-${index}`, startedAt: createTimestamp(index * 9) }));
 
+const COMPLETED_COURSE_ATTEMPTS = TUTORIALS.map(({ id }) => createAttempt({ id, tutorialId: id }));
+
 export const STORAGE_SCENES: SceneGroup[] = [
   {
     name: 'presets',
     launchOptions: createRelaunchOptions({ presets: PRESETS }),
     scenes: {
       save: (page) => pressButtons(page, 'Save preset'),
+      async 'name-too-long'(page) {
+        await page.getByRole('textbox', { name: 'Preset name' }).fill(`Late ${LONGEST_PRESET_NAME}`);
+        await pressButtons(page, 'Save');
+      },
       async 'storage-full'(page) {
+        await page.getByRole('textbox', { name: 'Preset name' }).fill(LONGEST_PRESET_NAME);
         await failNextStoreCall(page, 'storageFull');
         await pressButtons(page, 'Save');
       },
@@ -32,7 +40,7 @@ export const STORAGE_SCENES: SceneGroup[] = [
         await pressButtons(page, 'Presets');
       },
       list: (page) => pressButtons(page, 'Retry'),
-      deleted: (page) => pressButtons(page, /^Delete Healthy adult/),
+      deleted: (page) => pressButtons(page, 'Delete Bed 4'),
       async 'blank-name'(page) {
         await pressButtons(page, 'Rename ARDS low VT');
         await page.getByRole('textbox', { name: 'Preset name' }).fill(' ');
@@ -48,7 +56,14 @@ export const STORAGE_SCENES: SceneGroup[] = [
         await failNextStoreCall(page, 'readFailed');
         await selectTab(page, 'Progress');
       },
-      history: (page) => pressButtons(page, 'Retry'),
+      async 'tutorial-list-read-error'(page) {
+        await failNextStoreCall(page, 'readFailed');
+        await selectTab(page, 'Tutorials');
+      },
+      async history(page) {
+        await pressButtons(page, 'Retry');
+        await selectTab(page, 'Progress');
+      },
       attempt: (page) => pressButtons(page, /Scored 63 out of 100/),
       'clear-dialog': (page) => pressButtons(page, 'Close', 'Clear all'),
       async 'tutorial-list'(page) {
@@ -56,6 +71,19 @@ export const STORAGE_SCENES: SceneGroup[] = [
         await selectTab(page, 'Tutorials');
       },
     },
+  },
+  {
+    name: 'completed-course',
+    launchOptions: createRelaunchOptions({ attempts: COMPLETED_COURSE_ATTEMPTS }),
+    scenes: {
+      'tutorial-list': (page) => selectTab(page, 'Tutorials'),
+      progress: (page) => selectTab(page, 'Progress'),
+    },
+  },
+  {
+    name: 'crash',
+    launchOptions: createRelaunchOptions({ attempts: ATTEMPTS }),
+    scenes: { 'error-boundary': crashProgressScreen },
   },
   {
     name: 'empty',

@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { installClock } from './clock';
+import { INJECTED_ERROR_MESSAGE } from './crash';
 
 /** Fails any test in which the app requests something other than its own files, logs an error or throws. */
 export const test = baseTest.extend({
@@ -14,7 +15,8 @@ export const test = baseTest.extend({
     });
     context.on('page', (page) => page.on('websocket', (socket) => externalUrls.push(socket.url())));
     context.on('console', (message) => {
-      if (message.type() === 'error') errorMessages.push(message.text());
+      const text = message.text();
+      if (message.type() === 'error' && !text.includes(INJECTED_ERROR_MESSAGE)) errorMessages.push(text);
     });
     context.on('weberror', (webError) => errorMessages.push(webError.error().stack || webError.error().message));
     await installClock(context);
