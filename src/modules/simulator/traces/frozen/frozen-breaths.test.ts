@@ -42,6 +42,16 @@ it('ends a breath where apnoea follows it', () => {
   expect(findBreathAt(breaths, 999)).toBeUndefined();
 });
 
+it.each([9, 14])('keeps the breath in progress %d s into a T high without flow', (elapsedS) => {
+  const session = createSession('restrictive', { mode: 'APRV', tHighS: 15, tLowS: 0.5 });
+  const { tick, currentBreathStartTick } = session.getState().snapshot;
+  const nextStartTick = currentBreathStartTick + 1550;
+
+  const breaths = freezeAfter(session, nextStartTick + 100 * elapsedS - tick);
+
+  expect(findBreathAt(breaths, SAMPLE_COUNT - 1)).toMatchObject({ status: 'inProgress' });
+});
+
 it('finds no breath in apnoea, and starts the cursor at the newest sample', () => {
   const session = createSession('healthy-passive', {}, { apnoeaS: 60 });
   session.applySettings({ mode: 'PSV' });

@@ -45,15 +45,17 @@ export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleC
 
   return [...completedBreaths, currentBreath].flatMap(({ kind, findings, status, startTick, endTick }) => {
     const visibleStartTick = Math.max(startTick, windowStartTick);
-    const lastFlowOffset = buffer
+    // A long T high has no flow once the lung has filled, but it is not apnoea.
+    const isInInspiration = status === 'inProgress' && snapshot.breathPhase === 'insp';
+    const lastActiveOffset = buffer
       .readRange('flow', visibleStartTick, endTick)
-      .findLastIndex((flowLpm) => Math.abs(flowLpm) >= MIN_VISIBLE_FLOW_LPM);
-    if (lastFlowOffset === -1) return [];
+      .findLastIndex((flowLpm) => isInInspiration || Math.abs(flowLpm) >= MIN_VISIBLE_FLOW_LPM);
+    if (lastActiveOffset === -1) return [];
 
     const bufferedStartTick = Math.max(startTick, buffer.oldestTick + 1);
     const samples = readBreathSamples(buffer, bufferedStartTick, endTick);
     const startIndex = bufferedStartTick - windowStartTick;
-    const endIndex = Math.min(endTick, visibleStartTick + lastFlowOffset + MAX_PAUSE_TICKS) - windowStartTick;
+    const endIndex = Math.min(endTick, visibleStartTick + lastActiveOffset + MAX_PAUSE_TICKS) - windowStartTick;
     const peakIndex = startIndex + Math.max(0, samples.volume.indexOf(computeExtent(samples.volume).max) - 1);
     const selectionIndex = peakIndex >= 0 ? peakIndex : Math.floor(endIndex / 2);
     return { kind, findings, status, startIndex, endIndex, selectionIndex, samples };
