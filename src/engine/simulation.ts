@@ -43,6 +43,10 @@ export type SimState = Readonly<{
   events: readonly SimulationEvent[];
 }>;
 
+function hasChangedValue<Values extends object>(current: Values, changes: Partial<Values>): boolean {
+  return (Object.keys(changes) as (keyof Values)[]).some((key) => changes[key] !== current[key]);
+}
+
 /** One patient on one ventilator: the commands that go in and the state that comes out. See `loadSimulation`. */
 export class Simulation {
   constructor(private readonly model: Model) {}
@@ -102,8 +106,7 @@ export class Simulation {
     const error = validateSettings(settings, scenario.patient);
     if (error !== null) return error;
 
-    const changedKeys = Object.keys(changes) as (keyof VentSettings)[];
-    if (changedKeys.some((key) => settings[key] !== scenario.settings[key])) {
+    if (hasChangedValue(scenario.settings, changes)) {
       history.addEvent({ type: 'settings', tick: this.tick, previous: scenario.settings, current: settings });
       breathWindow.restart(this.tick);
       this.changeScenario({ ...scenario, settings });
@@ -116,7 +119,9 @@ export class Simulation {
     const { scenario } = this.model;
     const alarmLimits = { ...scenario.alarmLimits, ...changes };
     const error = validateAlarmLimits(alarmLimits);
-    if (error === null) this.changeScenario({ ...scenario, alarmLimits });
+    if (error === null && hasChangedValue(scenario.alarmLimits, changes)) {
+      this.changeScenario({ ...scenario, alarmLimits });
+    }
     return error;
   }
 

@@ -39,6 +39,14 @@ describe('the streak', () => {
     expect(run).toMatchObject({ phase: 'checking', heldBreathCount: 0, assessment: { verdict: 'onTarget' } });
   });
 
+  it('continues when the alarm limits are set to their current values', () => {
+    const player = startTutorial().applySolution().advanceUntilHeld();
+
+    player.simulation.applyAlarmLimits(player.simulation.getState().scenario.alarmLimits);
+
+    expect(player.dispatch(updateRun).run.heldBreathCount).toBe(5);
+  });
+
   it('does not count backup breaths', () => {
     const player = startTutorial().solveUntilStep(2).applySettings({ mode: 'PSV', peepCmH2O: 5 });
 
