@@ -1,7 +1,6 @@
 export { SimulatorWorkspace } from './components/SimulatorWorkspace';
 export { ToolbarButton } from './components/ToolbarButton';
 export { getTraceTabs } from './components/trace-tabs';
-export { useOpenTopic } from './components/use-open-topic';
 export { useWorkspaceLayout } from './components/use-workspace-layout';
 export { SettingsCard } from './controls/SettingsCard';
 export { SimulatorScreen } from './screens/SimulatorScreen';

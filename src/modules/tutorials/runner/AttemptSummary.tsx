@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { getTopic } from '@/content/topics';
 import { computeBestScores, StepResultList } from '@/modules/progress';
-import { useOpenTopic } from '@/modules/simulator';
 import { useRootNavigation } from '@/shared/routes';
 import { colors, space } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
@@ -27,7 +26,6 @@ import type { TutorialSession } from './tutorial-session';
 
 export function AttemptSummary({ session, onRetry }: { session: TutorialSession; onRetry: () => void }): ReactElement {
   const navigation = useRootNavigation();
-  const openTopic = useOpenTopic();
   const { run, saveError } = useStore(session);
   const { tutorial, stepScores, observation } = run;
   const score = computeTotalScore(tutorial, stepScores);
@@ -83,7 +81,7 @@ export function AttemptSummary({ session, onRetry }: { session: TutorialSession;
           icon="book-open-variant"
           title="Read the topic"
           description={getTopic(tutorial.topicId).title}
-          onPress={() => openTopic(tutorial.topicId)}
+          onPress={() => navigation.navigate('Article', { topicId: tutorial.topicId })}
         />
         <LinkRow
           icon="school"

@@ -209,6 +209,15 @@ describe('end screen', () => {
     expect(await store.listAttempts()).toMatchObject([{ status: 'inProgress' }, { status: 'completed' }]);
   });
 
+  it('opens its topic with "Open in simulator"', async () => {
+    await beginAttempt();
+    await skipEveryStep();
+
+    await pressText('Read the topic');
+
+    expect(screen.getByText('Open in simulator')).toBeOnTheScreen();
+  });
+
   it('opens the briefing of the next tutorial', async () => {
     await beginAttempt();
     await skipEveryStep();
