@@ -53,6 +53,12 @@ describe('casesSchema', () => {
     expect(error.issues.map((issue) => issue.path.join('.'))).toEqual([`0.${expectedPath}`]);
   });
 
+  it('names both values of a conflict', () => {
+    const { error } = casesSchema.safeParse([{ ...VALID_CASE, alarmLimits: { lowVtMlPerKg: 11 } }]);
+
+    expect(error.issues[0].message).toBe('lowVtMlPerKg 11 must be less than highVtMlPerKg 10');
+  });
+
   it('names a misspelt setting instead of using the default', () => {
     const { error } = casesSchema.safeParse([{ ...VALID_CASE, settings: { ...SETTINGS, rate: 20 } }]);
 

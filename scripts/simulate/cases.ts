@@ -10,6 +10,7 @@ import {
   validateSettings,
   ventSettingsSchema,
   type AlarmLimitsError,
+  type CompleteScenario,
   type Readouts,
   type SettingsError,
 } from '@/engine';
@@ -40,7 +41,7 @@ const caseSchema = z
     };
     for (const [group, error] of Object.entries(errors)) {
       if (error === null) continue;
-      const { field, message } = describeError(error);
+      const { field, message } = describeError(error, scenario);
       context.addIssue({ code: 'custom', path: [group, field], message });
     }
     return { name, scenario, durationS, expected };
@@ -56,18 +57,30 @@ export function runCase({ scenario, durationS }: SimulationCase): Readouts {
   return simulation.getState().readouts;
 }
 
-function describeError(error: SettingsError | AlarmLimitsError): { field: string; message: string } {
+function describeError(
+  error: SettingsError | AlarmLimitsError,
+  { settings, alarmLimits }: CompleteScenario,
+): { field: string; message: string } {
+  const values = { ...settings, ...alarmLimits };
+  const formatField = (key: keyof typeof values): string => `${key} ${values[key]}`;
+
   switch (error.code) {
     case 'outOfRange':
-      return { field: error.key, message: `${error.key} must be between ${error.min} and ${error.max}` };
+      return { field: error.key, message: `${formatField(error.key)} must be between ${error.min} and ${error.max}` };
     case 'inspTimeExceedsPeriod':
       return {
         field: 'inspTimeS',
-        message: `inspTimeS must be shorter than the period of ${error.periodS.toFixed(2)} s that rateBpm gives`,
+        message: `${formatField('inspTimeS')} must be shorter than the ${error.periodS.toFixed(2)} s period of ${formatField('rateBpm')}`,
       };
     case 'pHighNotAbovePLow':
-      return { field: 'pHighCmH2O', message: 'pHighCmH2O must be greater than pLowCmH2O' };
+      return {
+        field: 'pHighCmH2O',
+        message: `${formatField('pHighCmH2O')} must be greater than ${formatField('pLowCmH2O')}`,
+      };
     case 'lowVtNotBelowHighVt':
-      return { field: 'lowVtMlPerKg', message: 'lowVtMlPerKg must be less than highVtMlPerKg' };
+      return {
+        field: 'lowVtMlPerKg',
+        message: `${formatField('lowVtMlPerKg')} must be less than ${formatField('highVtMlPerKg')}`,
+      };
   }
 }

@@ -43,8 +43,14 @@ const MAX_INSTRUCTION_LENGTH = 160;
 /** Inclusive bounds in the unit of the engine's readout: CO2 in mmHg, `fio2` in percent, `ieRatio` as Ti/Te. */
 const targetSchema = z
   .strictObject({ metric: z.enum(TARGET_METRICS), min: z.number().optional(), max: z.number().optional() })
-  .refine(({ min, max }) => min !== undefined || max !== undefined, 'A target needs min, max or both')
-  .refine(({ min = -Infinity, max = Infinity }) => min <= max, 'min must not exceed max');
+  .refine(
+    ({ min, max }) => min !== undefined || max !== undefined,
+    ({ metric }) => ({ message: `Target ${metric} needs min, max or both` }),
+  )
+  .refine(
+    ({ min = -Infinity, max = Infinity }) => min <= max,
+    ({ min, max }) => ({ message: `min ${min} must not exceed max ${max}` }),
+  );
 
 const textSchema = z.string().min(1);
 
