@@ -39,7 +39,7 @@ export const learnTopicSchema = z.strictObject({
   title: textSchema,
   /** One line, shown under the title and in lists. */
   summary: textSchema,
-  /** Search ranks these with the title. */
+  /** Search ranks these with the summary. */
   keywords: z.array(textSchema),
   /** The lead: the key point. */
   body: textSchema,

@@ -11,7 +11,7 @@ import { ScenarioSummary } from './ScenarioSummary';
 
 type SavePresetSheetProps = { isOpen: boolean; onClose: () => void; scenario: Scenario };
 
-/** Keep it mounted in a view that fills the screen: after closing, it confirms the save at the bottom of that view. */
+/** Keep it mounted in a view that fills the screen: after closing, it confirms the save at the top of that view. */
 export function SavePresetSheet({ isOpen, onClose, scenario }: SavePresetSheetProps): ReactElement {
   const store = useStorage();
   const [savedPreset, setSavedPreset] = useState<Preset | null>(null);
