@@ -49,7 +49,7 @@ test('acceptance check 7: the bedside view shows four traces with their numbers'
   await expect(getReadout(page, 'EtCO₂')).toContainText('36');
 });
 
-test('settings stay editable in the bedside view, and its numbers answer', async ({ page }) => {
+test('settings stay editable in the bedside view, and its readouts respond', async ({ page }) => {
   await openBedsideView(page);
 
   await stepSetting(page, 'Rate', -3);

@@ -19,7 +19,7 @@ const ATTEMPTS = [
 const openProgress = (page: Page) => page.getByRole('tab', { name: 'Progress' }).tap();
 const getAttemptRow = (page: Page, score: number) => page.getByRole('button', { name: `Scored ${score} out of 100` });
 
-test('an attempt cut off by a relaunch is abandoned and sets no best score', async ({ page }) => {
+test('an attempt interrupted by a relaunch is abandoned and sets no best score', async ({ page }) => {
   await openApp(page);
   await page.evaluate((attempt) => window.store.saveAttempt({ ...attempt, status: 'inProgress' }), ATTEMPTS[0]!);
 

@@ -24,7 +24,7 @@ test('a hold, its result and the readouts share a small screen', async ({ page }
   await expect(page.getByRole('button', { name: /^Pplat 15/ })).toBeInViewport({ ratio: 1 });
 });
 
-test('an expiratory hold finds auto-PEEP, and its result outlasts closing Tools', async ({ page }) => {
+test('an expiratory hold finds auto-PEEP, and its result persists after Tools closes', async ({ page }) => {
   await loadPatient(page, 'Severe bronchospasm');
   await pressButton(page, 'Tools');
   await pressButton(page, 'Expiratory hold');
@@ -93,13 +93,6 @@ test('a surprise complication is named only once it is treated', async ({ page }
   await pressButton(page, 'Debrief');
 
   await expect(page.getByRole('dialog', { name })).toContainText('at the first attempt');
-});
-
-test('Tools opens Compare', async ({ page }) => {
-  await pressButton(page, 'Tools');
-  await pressButton(page, 'Compare');
-
-  await expect(page.getByRole('heading', { name: 'Compare', exact: true })).toBeVisible();
 });
 
 test('a tutorial on a small phone shows the toolbar and a whole hold result', async ({ page }) => {

@@ -12,7 +12,7 @@ test.beforeEach(async ({ page }) => {
   await page.getByRole('tab', { name: 'Trends' }).click();
 });
 
-test('Skip extends the trends, and a mark says what changed', async ({ page }) => {
+test('Skip extends the trends, and a mark describes the change', async ({ page }) => {
   await stepSetting(page, 'PEEP', 1);
   await pressButton(page, 'Tools');
   await pressButton(page, 'Skip 2 minutes');

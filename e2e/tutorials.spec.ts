@@ -34,7 +34,7 @@ test('acceptance check 10: held targets tick, pass and put a score in Progress',
   await expect(page.getByRole('button', { name: TITLE })).toHaveAccessibleName(/Scored 83 out of 100$/);
 });
 
-test('leaving asks first, and leaves the Simulator tab as it was', async ({ page }) => {
+test('leaving requests confirmation, and the Simulator tab is unchanged', async ({ page }) => {
   await openApp(page);
   await stepSetting(page, 'Rate', 3);
   const expectedRate = await getSettingTile(page, 'Rate').getAttribute('aria-label');
@@ -52,7 +52,7 @@ test('leaving asks first, and leaves the Simulator tab as it was', async ({ page
   await expect(getSettingTile(page, 'Rate')).toHaveAccessibleName(expectedRate!);
 });
 
-test('an attempt cut off by a relaunch is abandoned, with its finished step', async ({ page }) => {
+test('an attempt interrupted by a relaunch is abandoned, with its finished step', async ({ page }) => {
   await openApp(page);
   await beginTutorial(page, TITLE);
   await stepSetting(page, 'Rate', -10);
@@ -115,7 +115,9 @@ test('four targets, the panel and the stepper fit a small phone and stay in posi
   expect(panelBox!.height).toBeGreaterThan(250);
 });
 
-test('a drill on a small phone makes room for Tools, and a wrong treatment counts as a hint', async ({ page }) => {
+test('a drill on a small phone collapses the step card for Tools, and a wrong treatment counts as a hint', async ({
+  page,
+}) => {
   test.slow();
   await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page);

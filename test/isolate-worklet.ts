@@ -29,11 +29,11 @@ function cloneFunction(value: AnyFunction, name: string): AnyFunction {
   // Under Jest a library's worklets are its web implementations, which need their own module scope.
   if (isWorklet(value)) return value;
 
-  function stub() {
+  function throwOnCall() {
     throw new Error(`Worklet calls the non-worklet function ${name}`);
   }
-  originalsByStub.set(stub, value);
-  return stub;
+  originalsByStub.set(throwOnCall, value);
+  return throwOnCall;
 }
 
 function cloneCapturedValue(value: unknown, name: string): unknown {

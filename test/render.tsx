@@ -21,7 +21,7 @@ function EmptyScreen() {
 
 /**
  * Renders `element` as the focused Home route, inside the app's providers, and resolves once the preferences are read.
- * The other routes are empty screens, so `navigationRef.getCurrentRoute()` tells where a press leads.
+ * The other routes are empty screens, so `navigationRef.getCurrentRoute()` gives the destination of a press.
  */
 export async function renderWithProviders(element: ReactElement, { store = createFakeStore() } = {}) {
   const navigationRef = createNavigationContainerRef<RootStackParams>();

@@ -90,10 +90,10 @@ export function createActionPerformer(page: Page) {
   }
 
   return async function performAction({ kind, targetFraction, startFraction, endFraction }: RandomAction) {
-    async function operateControl(selector: string, operate: (control: Control) => Promise<void>) {
+    async function operateControl(selector: string, performGesture: (control: Control) => Promise<void>) {
       const control = await pickControl(selector, targetFraction);
       if (!control) return null;
-      await operate(control);
+      await performGesture(control);
       return `${kind} "${control.name}"`;
     }
 

@@ -41,7 +41,7 @@ it('keeps two callouts of one point apart', () => {
   expect(Math.hypot(first.x - second.x, first.y - second.y)).toBeGreaterThan(2 * CALLOUT_RADIUS);
 });
 
-it('throws when the traces leave no room', () => {
+it('throws when the traces leave no free position', () => {
   const shapes = Array.from({ length: 11 }, (_, index) => createTrace(10 * index));
 
   expect(() => findCenters({ shapes }, [ANCHOR])).toThrow('No free position for callout 1');

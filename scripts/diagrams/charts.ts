@@ -66,7 +66,7 @@ function buildTimeChart(
   const height = lanes.length * LANE_HEIGHTS[lanes.length]! + TIME_AXIS_HEIGHT;
   const timeAxis = { startS, endS, samplesPerSecond: recordings.run.samplesPerSecond };
   const { plots, ...scene } = buildWaveformScene({ lanes, timeAxis }, { width, height });
-  const findLaneIndex = (signal: unknown): number => signals.findIndex((each) => each === signal);
+  const findLaneIndex = (signal: unknown): number => signals.findIndex((laneSignal) => laneSignal === signal);
 
   return {
     scene,

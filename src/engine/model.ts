@@ -56,7 +56,7 @@ export class Model {
     this.updateBedsideSignals(this.computeAverages());
   }
 
-  advance(tickCount: number): void {
+  advanceTicks(tickCount: number): void {
     const { breathing, samples, bedside } = this;
     const { circuit } = breathing;
     const { lung } = circuit;

@@ -92,7 +92,7 @@ export class Simulation {
     if (!Number.isInteger(tickCount) || tickCount < 0) {
       throw new RangeError(`tickCount must be a non-negative integer, received ${tickCount}`);
     }
-    this.model.advance(tickCount);
+    this.model.advanceTicks(tickCount);
   }
 
   advanceSeconds(seconds: number): void {

@@ -38,7 +38,7 @@ export function* settleSimulation(scenario: Scenario, options: LoadOptions = {})
     }
     // Latches are released only in the accelerated part: an alarm raised later belongs to the steady state.
     if (elapsedS <= ACCELERATED_S) model.alarms.releaseLatches();
-    model.advance(TICKS_PER_SECOND);
+    model.advanceTicks(TICKS_PER_SECOND);
     yield;
   }
   model.history.trend = model.history.trend.slice(-1);

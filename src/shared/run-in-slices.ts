@@ -1,4 +1,4 @@
-/** Half of a frame, which leaves room for the step that crosses the deadline. */
+/** Half of a frame, which leaves time for the step that crosses the deadline. */
 const SLICE_BUDGET_MS = 8;
 
 /** One queue for all callers, so that concurrent tasks share a slice. Each entry runs one step of its task. */

@@ -1,4 +1,4 @@
-/** Returns undefined unless `text` is valid JSON, which leaves the verdict to the caller's schema. */
+/** Returns undefined unless `text` is valid JSON, so that the caller's schema handles the failure. */
 export function parseJson(text: unknown): unknown {
   if (typeof text !== 'string') return undefined;
   try {

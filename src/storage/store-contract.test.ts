@@ -120,7 +120,7 @@ describe.each([
     ]);
   });
 
-  it('keeps the old name when a rename meets a full disk', async () => {
+  it('keeps the old name when a rename fails on a full disk', async () => {
     await store.savePreset(createPreset({ id: 'a' }));
     await fillDisk();
 

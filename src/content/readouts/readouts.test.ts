@@ -12,6 +12,6 @@ describe.each(Object.entries(READOUT_EXPLANATIONS))('%s', (_metric, { descriptio
   });
 });
 
-it.each(['fio2', 'spo2', 'etco2'])('says that a real patient settles more slowly in %s', (metric) => {
+it.each(['fio2', 'spo2', 'etco2'])('states that a real patient settles more slowly in %s', (metric) => {
   expect(READOUT_EXPLANATIONS[metric].modelNote).toContain('A real patient takes much longer');
 });

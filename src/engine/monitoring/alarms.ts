@@ -75,7 +75,7 @@ export class Alarms {
   /** Raises the high-pressure alarm within the breath, without waiting for its record. */
   reportHighPressure(tick: number, pawCmH2O: number, limitCmH2O: number): void {
     const peakCmH2O = Math.max(pawCmH2O, this.states.highPressure.alarm?.value ?? 0);
-    this.evaluate('highPressure', tick, true, peakCmH2O, limitCmH2O);
+    this.updateAlarm('highPressure', tick, true, peakCmH2O, limitCmH2O);
   }
 
   checkBreath(breath: BreathRecord, { patient, settings, alarmLimits }: CompleteScenario): void {
@@ -84,39 +84,45 @@ export class Alarms {
     const vteMl = Math.round(breath.vteMl);
     const lowVtMl = Math.round(alarmLimits.lowVtMlPerKg * patient.idealWeightKg);
     const highVtMl = Math.round(alarmLimits.highVtMlPerKg * patient.idealWeightKg);
-    // APRV traps gas on purpose.
+    // APRV traps gas by design.
     const isTrappingGas = autoPeepCmH2O > autoPeepLimitCmH2O && settings.mode !== 'APRV';
 
-    this.evaluate('highPressure', endTick, pipCmH2O > highPressureCmH2O, pipCmH2O, highPressureCmH2O);
-    this.evaluate('autoPeep', endTick, isTrappingGas, autoPeepCmH2O, autoPeepLimitCmH2O);
-    this.evaluate('lowVt', endTick, vteMl < lowVtMl, vteMl, lowVtMl);
-    this.evaluate('highVt', endTick, vteMl > highVtMl, vteMl, highVtMl);
+    this.updateAlarm('highPressure', endTick, pipCmH2O > highPressureCmH2O, pipCmH2O, highPressureCmH2O);
+    this.updateAlarm('autoPeep', endTick, isTrappingGas, autoPeepCmH2O, autoPeepLimitCmH2O);
+    this.updateAlarm('lowVt', endTick, vteMl < lowVtMl, vteMl, lowVtMl);
+    this.updateAlarm('highVt', endTick, vteMl > highVtMl, vteMl, highVtMl);
   }
 
   /** Compares the values as displayed, in whole numbers. */
   checkVitals(tick: number, readouts: Readouts, { alarmLimits }: CompleteScenario): void {
     const spo2 = Math.round(readouts.spo2);
     const etco2 = readouts.etco2 ?? 0;
-    this.evaluate('lowSpo2', tick, spo2 < alarmLimits.lowSpo2Percent, spo2, alarmLimits.lowSpo2Percent);
-    this.evaluate('highEtco2', tick, Math.round(etco2) > alarmLimits.highEtco2MmHg, etco2, alarmLimits.highEtco2MmHg);
+    this.updateAlarm('lowSpo2', tick, spo2 < alarmLimits.lowSpo2Percent, spo2, alarmLimits.lowSpo2Percent);
+    this.updateAlarm(
+      'highEtco2',
+      tick,
+      Math.round(etco2) > alarmLimits.highEtco2MmHg,
+      etco2,
+      alarmLimits.highEtco2MmHg,
+    );
   }
 
   checkApnoea(tick: number, isApnoeic: boolean, limitS: number): void {
-    this.evaluate('apnoea', tick, isApnoeic, null, limitS);
+    this.updateAlarm('apnoea', tick, isApnoeic, null, limitS);
   }
 
   /** An open circuit measures nothing, so it ends every alarm that depends on the airway sensors. */
   setDisconnected(tick: number, isDisconnected: boolean): void {
-    this.evaluate('disconnect', tick, isDisconnected, null, null);
+    this.updateAlarm('disconnect', tick, isDisconnected, null, null);
     if (!isDisconnected) return;
     for (const type of ALARM_TYPES) {
       if (type === 'disconnect' || type === 'lowSpo2') continue;
       this.states[type].latchEndTick = 0;
-      this.evaluate(type, tick, false, null, null);
+      this.updateAlarm(type, tick, false, null, null);
     }
   }
 
-  private evaluate(
+  private updateAlarm(
     type: AlarmType,
     tick: number,
     isViolated: boolean,
@@ -126,7 +132,7 @@ export class Alarms {
     const state = this.states[type];
     if (!isViolated) {
       state.violationCount = 0;
-      if (state.alarm !== null && tick >= state.latchEndTick) this.publish(state, null);
+      if (state.alarm !== null && tick >= state.latchEndTick) this.setAlarm(state, null);
       return;
     }
 
@@ -138,11 +144,11 @@ export class Alarms {
     if (isLatching && !isLatchReleased) state.latchEndTick = tick + CLEARING_TICKS;
     if (!this.silencedTypes.includes(type)) this.silenceEndTick = 0;
     if (state.alarm?.value !== value || state.alarm.limit !== limit) {
-      this.publish(state, { type, priority, value, limit });
+      this.setAlarm(state, { type, priority, value, limit });
     }
   }
 
-  private publish(state: AlarmState, alarm: ActiveAlarm | null): void {
+  private setAlarm(state: AlarmState, alarm: ActiveAlarm | null): void {
     state.alarm = alarm;
     this.active = ALARM_TYPES.flatMap((type) => this.states[type].alarm ?? []);
   }

@@ -63,7 +63,7 @@ export class BreathMeter {
       this.isEffortDominant ||=
         muscleCmH2O > FLOW_STARVATION_EFFORT_CMH2O && muscleCmH2O > FLOW_STARVATION_PATIENT_SHARE * inflatingCmH2O;
     }
-    this.accumulate(muscleCmH2O);
+    this.accumulateSample(muscleCmH2O);
   }
 
   endInspiration(tick: number): void {
@@ -80,7 +80,7 @@ export class BreathMeter {
     const aboveBaselineCmH2O = elasticCmH2O - baselineCmH2O;
     if (elasticCmH2O < this.minElasticCmH2O) this.minElasticCmH2O = elasticCmH2O;
     if (aboveBaselineCmH2O < this.minAboveBaselineCmH2O) this.minAboveBaselineCmH2O = aboveBaselineCmH2O;
-    this.accumulate(muscleCmH2O);
+    this.accumulateSample(muscleCmH2O);
   }
 
   createRecord(endTick: number, patient: PatientProfile): BreathRecord {
@@ -133,7 +133,7 @@ export class BreathMeter {
     return Math.max(0, filledCmH2O) * mechanics.complianceMlPerCmH2O;
   }
 
-  private accumulate(muscleCmH2O: number): void {
+  private accumulateSample(muscleCmH2O: number): void {
     const { lung, pawCmH2O, measuredFlowLps } = this.circuit;
     const tickVolumeMl = measuredFlowLps * ML_PER_LPS_TICK;
     this.durationTicks += 1;

@@ -32,6 +32,6 @@ it.each([
   ['obesity', {}, 'Obesity'],
   ['ards', { mode: 'PCV', peepCmH2O: 5 }, 'PCV'],
   ['ards', { fio2: 1 }, 'FiO₂ 100%'],
-])('tells %s on %j from ARDS as "%s"', (patientId, settings, expected) => {
+])('distinguishes %s on %j from ARDS as "%s"', (patientId, settings, expected) => {
   expect(describeDistinction(createScenario(getPatient(patientId), settings), createScenario(ARDS))).toBe(expected);
 });

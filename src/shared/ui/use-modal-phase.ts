@@ -30,8 +30,8 @@ function releasePresentation(id: string): void {
 }
 
 /**
- * Presents one modal at a time, because iOS refuses a second one beside it. The latest request wins: the presented
- * modal closes first, and opens again afterwards if it is still requested.
+ * Presents one modal at a time, because iOS rejects a second presentation. The latest request has priority: the
+ * presented modal closes first, and opens again afterwards if it is still requested.
  */
 export function useModalPhase(isRequested: boolean): ModalPhase {
   const id = useId();

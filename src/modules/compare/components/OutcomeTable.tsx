@@ -73,7 +73,7 @@ export function OutcomeTable({ outcomes }: OutcomesProps): ReactElement {
   );
 }
 
-/** Shows what the side cards have no room for, such as a different FiO₂ or Ti. */
+/** Shows the settings that the side cards omit, such as a different FiO₂ or Ti. */
 export function SettingsTable({ outcomes }: OutcomesProps): ReactElement | null {
   const keys = listDifferingSettings(outcomes.A.scenario.settings, outcomes.B.scenario.settings);
   if (keys.length === 0) return null;

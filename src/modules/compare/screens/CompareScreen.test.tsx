@@ -51,7 +51,7 @@ it.each(['Waveforms', 'Loops'])('summarises the overlaid %s', async (tabName) =>
   expect(screen.getByLabelText(new RegExp(`^${tabName} of A and B.* B: PIP 35`))).toBeOnTheScreen();
 });
 
-it('shows the result of the latest edit and leaves the simulator alone', async () => {
+it('shows the result of the latest edit and leaves the simulator unchanged', async () => {
   const { session } = await renderScreen();
   await pressControl(/^Edit A/);
 
@@ -83,7 +83,7 @@ it('takes a side from the simulator', async () => {
   expect(screen.getByText('A and B give the same numbers.')).toBeOnTheScreen();
 });
 
-it('refuses to copy adult settings to the infant', async () => {
+it('rejects a copy of adult settings to the infant', async () => {
   await renderScreen();
   await pressControl(/^Edit B/);
   await pressControl('Choose a patient for B');
@@ -95,7 +95,7 @@ it('refuses to copy adult settings to the infant', async () => {
   expect(screen.getByLabelText(/^Edit B: Bronchiolitis, PCV 15/)).toBeOnTheScreen();
 });
 
-it('says that a running complication is left out', async () => {
+it('states that a running complication is excluded', async () => {
   const { session } = await renderScreen();
 
   act(() => void session.startComplication('cuffLeak'));

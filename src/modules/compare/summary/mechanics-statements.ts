@@ -13,7 +13,7 @@ import { areBothPassive, isAprv, isClearlyGreater, isSameAgeGroup, isSamePatient
 const SAME_FLOW_TOLERANCE = 0.05;
 /** Up to this fraction of another difference, a difference counts as minor beside it. */
 const MINOR_FRACTION = 0.34;
-/** A pressure that effort distorts teaches less than one that can be explained. */
+/** Scales the importance of a pressure difference that effort distorts, for which no cause is named. */
 const UNEXPLAINED_WEIGHT = 0.5;
 
 /** For a passive patient, in whom SIMV gives only mandatory breaths and PSV only backup breaths. */
@@ -71,7 +71,7 @@ export function describePeakPressure({ pip, pplat }: Contrasts): Statement | nul
   };
 }
 
-/** With effort, the gap between PIP and Pplat says nothing about mechanics, so this names no cause. */
+/** With effort, the gap between PIP and Pplat does not reflect the mechanics, so this names no cause. */
 export function describeActivePeakPressure({ pip }: Contrasts): Statement | null {
   const { higher, lower, descendingText, importance } = pip;
   if (!pip.isNotable || areBothPassive(higher, lower)) return null;

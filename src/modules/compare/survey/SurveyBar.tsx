@@ -48,7 +48,7 @@ export function SurveyBar({ row, metric, scale, onPress }: SurveyBarProps): Reac
   const currentOutcome = isPending ? null : outcome;
   const display = currentOutcome && getValueDisplay(currentOutcome, metric, co2Unit);
   const tags = currentOutcome ? listOutcomeNotes(currentOutcome, 'A').map(({ tag }) => tag) : [];
-  // Green would call a value good that has no range to be judged against.
+  // Green means in range, so a value without a range is neutral.
   const unflaggedColor = range === null ? panelColors.text : traceColors.flow;
   const valueColor = display?.isOutOfRange ? alarmColors.medium.fill : unflaggedColor;
   const color = display ? valueColor : panelColors.label;

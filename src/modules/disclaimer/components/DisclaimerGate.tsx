@@ -13,7 +13,7 @@ export function DisclaimerGate({ children }: { children: ReactNode }): ReactNode
 
   function acceptDisclaimer(): void {
     updatePrefs({ disclaimerAcceptedVersion: appVersion }).catch(() => {
-      // The acceptance holds in memory. The only effect of the failed write is that the next launch asks again.
+      // The acceptance holds in memory. After a failed write, the next launch shows the disclaimer again.
     });
   }
 

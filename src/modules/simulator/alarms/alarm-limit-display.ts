@@ -42,7 +42,7 @@ export function stepAlarmLimit(key: AlarmLimitKey, value: number, stepCount: num
   return snapToStep(value / divisor + stepCount * range.step, range) * divisor;
 }
 
-/** What the limit amounts to for this patient and mode, where its value does not say so. */
+/** The effect of the limit for this patient and mode, or null if its value is self-explanatory. */
 export function describeLimitEffect(key: AlarmLimitKey, { patient, settings, alarmLimits }: Scenario): string | null {
   if (key === 'lowVtMlPerKg' || key === 'highVtMlPerKg') {
     return `${formatNumber(alarmLimits[key] * patient.idealWeightKg, 0)} mL`;

@@ -11,7 +11,7 @@ import {
 } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
-/** With more alarms than this, the banner has room for their names only. */
+/** With more alarms than this, only their names fit the banner. */
 const MAX_ALARM_COUNT_WITH_VALUES = 3;
 const NO_BREAK_HYPHEN = '\u2011';
 

@@ -49,7 +49,7 @@ export function SettingSlider({
     <View
       {...createAdjustableProps(onStep)}
       aria-label={label}
-      // No minimum or maximum: TalkBack would add the thumb's position as a percentage, which passes for an FiO₂.
+      // No minimum or maximum: TalkBack would add the thumb's position as a percentage, which resembles an FiO₂.
       aria-valuenow={convertToPosition(value)}
       aria-valuetext={valueText}
     >

@@ -65,7 +65,7 @@ describe('holds', () => {
     expect(screen.getByText('Unreliable: patient effort')).toBeOnTheScreen();
   });
 
-  it('says why an open circuit cannot be held', async () => {
+  it('explains why an open circuit cannot be held', async () => {
     const session = createSession();
     session.startComplication('disconnection');
     session.advanceTicks(100);

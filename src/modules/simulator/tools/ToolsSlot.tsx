@@ -22,7 +22,7 @@ type ToolsSlotProps = {
 export function ToolsSlot({ isTutorial, layout, children }: ToolsSlotProps): ReactElement {
   const page = useSessionState((state) => state.toolsPage);
   const [measurement, setMeasurement] = useState({ layout, height: 0 });
-  const hasRoomForBoth = layout === 'tablet';
+  const isTablet = layout === 'tablet';
   // Hidden children are not measured again after a rotation or a resize.
   const height = measurement.layout === layout ? measurement.height : 0;
 
@@ -33,11 +33,11 @@ export function ToolsSlot({ isTutorial, layout, children }: ToolsSlotProps): Rea
   return (
     <>
       {page !== null && (
-        <View style={hasRoomForBoth && styles.aboveChildren}>
-          <ToolsCard page={page} isTutorial={isTutorial} height={hasRoomForBoth ? TABLET_CARD_HEIGHT_PT : height} />
+        <View style={isTablet && styles.aboveChildren}>
+          <ToolsCard page={page} isTutorial={isTutorial} height={isTablet ? TABLET_CARD_HEIGHT_PT : height} />
         </View>
       )}
-      <View style={page !== null && !hasRoomForBoth && styles.hidden} onLayout={handleLayout}>
+      <View style={page !== null && !isTablet && styles.hidden} onLayout={handleLayout}>
         {children}
       </View>
     </>

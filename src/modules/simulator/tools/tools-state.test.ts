@@ -43,7 +43,7 @@ describe('complications', () => {
     expect(isCauseHidden(session.getState().incident!)).toBe(true);
   });
 
-  it('keeps the untreated incident when another is refused', () => {
+  it('keeps the untreated incident when another is rejected', () => {
     const session = createSession();
     session.startComplication('cuffLeak');
 

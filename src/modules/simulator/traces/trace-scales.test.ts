@@ -42,7 +42,7 @@ it('shrinks only after a few smaller breaths', () => {
   expect(fitScale(session, 'volume').max).toBe(300);
 });
 
-it('makes room below zero when lowering PEEP releases extra volume', () => {
+it('extends below zero when lowering PEEP releases extra volume', () => {
   const session = createSession('healthy-passive', { peepCmH2O: 12 });
 
   session.applySettings({ peepCmH2O: 5 });

@@ -24,7 +24,9 @@ function readRecentSamples(
 export function fitLaneScale(source: TraceSource, channel: LaneChannel, options: LaneOptions): Scale {
   const { fitScale, unitFactor } = getChannelFormat(channel, options.co2Unit);
   const channels = [channel, ...getOverlayChannels(channel, options)];
-  const extent = computeExtent(...channels.map((each) => readRecentSamples(source, each, LOOKBACK_TICKS)));
+  const extent = computeExtent(
+    ...channels.map((sampleChannel) => readRecentSamples(source, sampleChannel, LOOKBACK_TICKS)),
+  );
   const scale = fitScale({ min: extent.min * unitFactor, max: extent.max * unitFactor });
 
   const limit = options.highPressureLimitCmH2O;

@@ -15,7 +15,7 @@ export function detectChange(lastChange: LastChange, { scenario, untreatedCompli
 }
 
 /**
- * Returns the breaths from `fromTick` on that the rules may judge. The engine solves the gas targets once a second,
+ * Returns the breaths from `fromTick` on that the rules may evaluate. The engine solves the gas targets once a second,
  * when it adds a trend point, so a breath that ended after that point is not yet reflected in them.
  */
 export function getMeasuredBreaths(state: SimState, fromTick: number): SimState['breaths'] {

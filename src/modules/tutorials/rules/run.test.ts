@@ -83,7 +83,7 @@ describe('checkStep', () => {
     expect(run).toMatchObject({ phase: 'missed', assessment: { blocker: 'wrongMode', targets: [{ status: 'met' }] } });
   });
 
-  it('judges a new wrong answer on its first whole breath', () => {
+  it('evaluates a new wrong answer on its first whole breath', () => {
     const player = startTutorial().applySettings({ tidalVolumeMl: 300, rateBpm: 12 }).completeCheck();
 
     expect(player.run).toMatchObject({ phase: 'missed', assessment: { targets: [{ status: 'tooLow' }] } });
@@ -141,8 +141,8 @@ describe('points', () => {
     ['Keep trying', (player) => player.dispatch(checkStep).dispatch(retryStep)],
     ['the hint at the timeout', (player) => player.advanceSeconds(STEP_TIMEOUT_S).dispatch(retryStep)],
     ['a wrong treatment', (player) => player.dispatch(recordWrongTreatment)],
-  ])('are halved, for that step only, after %s', (_, useHint) => {
-    const player = useHint(startTutorial('drill-turn'));
+  ])('are halved, for that step only, after %s', (_, triggerHint) => {
+    const player = triggerHint(startTutorial('drill-turn'));
 
     expect(player.solveUntilStep(2).run.stepScores).toEqual([5, 10]);
   });

@@ -36,8 +36,8 @@ export type TutorialRun = Readonly<{
   deadlineTick: number;
   /** Breaths that began earlier than this, or than `lastChange.tick`, do not count. */
   clockStartTick: number;
-  /** The end of the latest breath that was judged. */
-  judgedTick: number;
+  /** The end of the latest breath that was evaluated. */
+  evaluatedTick: number;
   lastChange: LastChange;
   observation: Observation;
 }>;
@@ -60,7 +60,7 @@ function startClock(context: StepContext, observation: Observation): TutorialRun
     remainingS: STEP_TIMEOUT_S,
     deadlineTick: tick + convertSecondsToTicks(STEP_TIMEOUT_S),
     clockStartTick: tick,
-    judgedTick: tick,
+    evaluatedTick: tick,
     lastChange,
     observation,
   };
@@ -103,7 +103,7 @@ export function updateRun(run: TutorialRun, observation: Observation): TutorialR
 
   const assessment = assessStep(run.step, getSafetyLimits(run.tutorial.steps, run.stepIndex), lastChange, observation);
   const newBreaths = getMeasuredBreaths(state, Math.max(run.clockStartTick, lastChange.tick)).filter(
-    ({ endTick }) => endTick > run.judgedTick,
+    ({ endTick }) => endTick > run.evaluatedTick,
   );
   const isStreakIntact = !hasChanged && assessment.verdict === 'onTarget';
   return resolvePhase({
@@ -112,7 +112,7 @@ export function updateRun(run: TutorialRun, observation: Observation): TutorialR
     assessment,
     heldBreathCount: isStreakIntact ? Math.min(REQUIRED_BREATH_COUNT, run.heldBreathCount + newBreaths.length) : 0,
     remainingS: Math.max(0, Math.ceil((run.deadlineTick - state.tick) / TICKS_PER_SECOND)),
-    judgedTick: newBreaths.at(-1)?.endTick ?? run.judgedTick,
+    evaluatedTick: newBreaths.at(-1)?.endTick ?? run.evaluatedTick,
     lastChange,
     observation,
   });

@@ -84,7 +84,7 @@ it('keeps the clock running when the first save fails', async () => {
 });
 
 describe('hint', () => {
-  it('costs nothing if declined', async () => {
+  it('keeps the full points if declined', async () => {
     await beginAttempt();
 
     await pressText('Hint');
@@ -94,7 +94,7 @@ describe('hint', () => {
     expect(screen.queryByText('Half points')).toBeNull();
   });
 
-  it('asks for confirmation only the first time', async () => {
+  it('requests confirmation only the first time', async () => {
     await beginAttempt();
     await pressText('Hint');
     await pressText('Show hint');
@@ -167,7 +167,7 @@ it('keeps the card collapsed after a rotation', async () => {
 });
 
 describe('leaving', () => {
-  it('asks first on the hardware back button, with the clock stopped', async () => {
+  it('requests confirmation on the hardware back button, with the clock stopped', async () => {
     const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     await beginAttempt();
 
@@ -178,7 +178,7 @@ describe('leaving', () => {
     expect(screen.getByLabelText('3:00 left')).toBeOnTheScreen();
   });
 
-  it('asks first when the native stack cancels a back swipe', async () => {
+  it('requests confirmation when the native stack cancels a back swipe', async () => {
     await beginAttempt();
     const [nativeScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
 

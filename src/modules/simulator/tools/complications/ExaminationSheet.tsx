@@ -19,7 +19,7 @@ import { FindingRow } from './FindingRow';
 const PROMPT = 'Treat only what you find. Some problems need new settings instead.';
 const TUTORIAL_PROMPT = 'A wrong treatment counts as a hint. Some problems need new settings instead.';
 
-/** The sheet covers the panel, so it repeats the two numbers that say how urgent the situation is. */
+/** The sheet covers the panel, so it repeats SpO2 and MAP, which indicate the urgency. */
 function useVitalsText(): string {
   const spo2 = useReadout('spo2');
   const meanBp = useReadout('meanBp');
