@@ -1,73 +1,35 @@
-import { test, type Locator, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { serializeAttempt, serializePreset } from '@/storage/rows';
 import { createAttempt, createPreset, createTimestamp } from '@test/record-factories';
 
 import { openApp, pressButton } from './support';
-import { getSettingTile, loadPatient } from './support/simulator';
-import { createLaunchTimer, measureFrames, timeDrag, timeTap, type Timing } from './support/timing';
+import { getAlarmBanner, getReadout, getSettingTile, loadPatient } from './support/simulator';
+import { createLaunchTimer, timeDrag, timeKeyPress, timeTap } from './support/timing';
+import { printTimingTable, recordFrames, recordResponses } from './support/timing-table';
 import { beginTutorial } from './support/tutorials';
-
-const FRAME_SAMPLING_MS = 5000;
-const REPETITION_COUNT = 3;
-/** Lets the transition and the shader compilation of the previous step finish. */
-const SETTLING_MS = 500;
 
 const TUTORIAL_TITLE = 'Let the asthmatic exhale';
 const WAVEFORMS = '[role=img][aria-label^="Pressure, flow and volume waveforms"]';
 const CURSOR = '[role=slider][aria-label=Cursor]';
 const PEEP_TILE = '[role=tab][aria-label^=PEEP]';
+const SELECTED_TAB = '[role=tab][aria-selected=true]';
 const PATIENT_BUTTON = '[aria-label^="Change patient"]';
 const HEADING = '[role=heading]';
-
-const rowsByName: Record<string, object> = {};
+const PRESET_ROW = '[aria-label^="Load "]';
+const ATTEMPT_ROW = '[role=button][aria-label*=Scored]';
+const TUTORIAL_CARD = `[role=button][aria-label^="${TUTORIAL_TITLE}"]`;
+const TOPIC_CARD = '[role=button][aria-label^="Volume control"]';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 
-async function recordFrames(page: Page, viewName: string) {
-  await page.waitForTimeout(2 * SETTLING_MS);
-  const { scriptMsPerFrame, framesPerSecond } = await measureFrames(page, FRAME_SAMPLING_MS);
-  rowsByName[`Script per frame: ${viewName}`] = {
-    'CPU ms': Number(scriptMsPerFrame.toFixed(1)),
-    'frames/s': Math.round(framesPerSecond),
-  };
-}
-
-/** Records the medians of `timeResponse`. `restoreScreen` runs after each repetition. */
-async function recordResponse(
-  page: Page,
-  name: string,
-  timeResponse: (repetitionIndex: number) => Promise<Timing>,
-  restoreScreen?: () => Promise<unknown>,
-) {
-  const timings: Timing[] = [];
-  for (let index = 0; index < REPETITION_COUNT; index++) {
-    await page.waitForTimeout(SETTLING_MS);
-    timings.push(await timeResponse(index));
-    await restoreScreen?.();
-  }
-  const computeMedian = (key: keyof Timing) =>
-    Math.round(timings.map((timing) => timing[key]).sort((a, b) => a - b)[Math.floor(REPETITION_COUNT / 2)]);
-  rowsByName[name] = {
-    'CPU ms': computeMedian('cpuMs'),
-    'elapsed ms': computeMedian('elapsedMs'),
-  };
-}
-
-/** Each repetition follows a relaunch, so it reads the rows from SQLite and not from the cache. */
-async function recordListOpening(name: string, control: Locator, rowSelector: string) {
-  const page = control.page();
-  for (const [stage, resultSelector] of Object.entries({ screen: HEADING, rows: rowSelector })) {
-    await recordResponse(page, `${name}: ${stage}`, async () => {
-      await page.reload();
-      await page.locator(WAVEFORMS).waitFor();
-      // Starts the worker and compiles the WASM build of SQLite, which a phone does not have to do.
-      await page.evaluate(() => window.executeSql('SELECT 1'));
-      await page.waitForTimeout(SETTLING_MS);
-      return timeTap(control, resultSelector);
-    });
-  }
+/** Discards the mounted tabs and the cached lists, so that the next opening is a first one. */
+async function relaunchApp(page: Page) {
+  await page.reload();
+  await page.locator(WAVEFORMS).waitFor();
+  // Starts the worker and compiles the WASM build of SQLite, which a phone does not have to do.
+  await page.evaluate(() => window.executeSql('SELECT 1'));
 }
 
 async function insertRows(page: Page, table: string, rows: object[]) {
@@ -82,13 +44,13 @@ async function insertRows(page: Page, table: string, rows: object[]) {
 
 async function recordSettingChange(page: Page, name: string) {
   await getSettingTile(page, 'PEEP').click();
-  await recordResponse(page, name, () => timeTap(getButton(page, 'Increase PEEP'), PEEP_TILE));
+  await recordResponses(page, [name, () => timeTap(getButton(page, 'Increase PEEP'), PEEP_TILE)]);
 }
 
 // Playwright's own `test` leaves the page on the real clock.
 test.beforeEach(({ page }) => openApp(page));
 
-test.afterAll(() => console.table(rowsByName, ['CPU ms', 'elapsed ms', 'frames/s']));
+test.afterAll(printTimingTable);
 
 test('live views', async ({ page }) => {
   await loadPatient(page, 'ARDS');
@@ -103,85 +65,130 @@ test('live views', async ({ page }) => {
   await recordSettingChange(page, 'Setting change in a tutorial');
 });
 
-test('simulator', async ({ page }) => {
+test('controls', async ({ page }) => {
   await recordSettingChange(page, 'Setting change');
-  await recordResponse(page, 'Mode change', (index) =>
-    timeTap(page.getByRole('radio').nth(index + 1), '[role=radio][aria-checked=true]'),
-  );
-  await recordResponse(
+  await recordResponses(
     page,
-    'Tools',
-    () => timeTap(getButton(page, 'Tools'), '[aria-label^="Inspiratory hold"]'),
+    ['Select a setting', (index) => timeTap(getSettingTile(page, index % 2 ? 'PEEP' : 'FiO₂'), SELECTED_TAB)],
+    ['Mode change', (index) => timeTap(page.getByRole('radio').nth(index + 1), '[role=radio][aria-checked=true]')],
+    ['Explain a readout', () => timeTap(getReadout(page, 'Pplat'), HEADING)],
+    () => pressButton(page, 'Close'),
+    ['Alarms and limits', () => timeTap(getAlarmBanner(page), HEADING)],
+    () => pressButton(page, 'Close'),
+    ['Tools', () => timeTap(getButton(page, 'Tools'), '[aria-label^="Inspiratory hold"]')],
+    ['Skip: start', () => timeTap(getButton(page, /^Skip/), '[aria-label^=Skip]')],
+    () => getButton(page, 'Skip 2 minutes').waitFor(),
+    ['Skip: finish', () => timeTap(getButton(page, /^Skip/), '[aria-label^=Skip][aria-label*=Done]')],
+    ['Blood gas', () => timeTap(getButton(page, /^Blood gas/), HEADING)],
+    () => pressButton(page, 'Close'),
     () => pressButton(page, 'Tools'),
   );
-  await recordResponse(
+});
+
+test('panel', async ({ page }) => {
+  await recordResponses(
     page,
-    'Freeze',
-    () => timeTap(getButton(page, 'Freeze'), CURSOR),
-    () => pressButton(page, 'Unfreeze'),
+    ['Loops tab', () => timeTap(getTab(page, 'Loops'), SELECTED_TAB)],
+    ['Trends tab', () => timeTap(getTab(page, 'Trends'), SELECTED_TAB)],
+    ['Waveforms tab', () => timeTap(getTab(page, 'Waveforms'), WAVEFORMS)],
+    ['Swap to the bedside monitor', () => timeTap(getButton(page, 'Swap view'), '[role=img]')],
+    ['Swap to the ventilator', () => timeTap(getButton(page, 'Swap view'), WAVEFORMS)],
+    ['Freeze', () => timeTap(getButton(page, 'Freeze'), CURSOR)],
+    ['Cursor drag', () => timeDrag(page.locator(CURSOR), CURSOR)],
+    ['Unfreeze', () => timeTap(getButton(page, 'Unfreeze'), SELECTED_TAB)],
   );
-  await pressButton(page, 'Freeze');
-  await recordResponse(page, 'Cursor drag', () => timeDrag(page.locator(CURSOR), CURSOR));
 });
 
 test('patients', async ({ page }) => {
-  const openPicker = () => page.locator(PATIENT_BUTTON).click();
-  await openPicker();
-  await recordResponse(page, 'Patient switch', () => timeTap(getButton(page, /^ARDS/), PATIENT_BUTTON), openPicker);
-  for (const [name, resultSelector] of [
-    ['Compare: screen', HEADING],
-    ['Compare: both results', '[data-testid=compare-summary]'],
-  ]) {
-    await recordResponse(
-      page,
-      name,
-      () => timeTap(getButton(page, 'Compare'), resultSelector),
-      () => pressButton(page, 'Back'),
-    );
-  }
+  await recordResponses(
+    page,
+    ['Patient picker', () => timeTap(page.locator(PATIENT_BUTTON), HEADING)],
+    ['Patient switch', () => timeTap(getButton(page, /^ARDS/), PATIENT_BUTTON)],
+    () => page.locator(PATIENT_BUTTON).click(),
+    ['Compare: screen', () => timeTap(getButton(page, 'Compare'), HEADING)],
+    () => pressButton(page, 'Back'),
+    ['Compare: both results', () => timeTap(getButton(page, 'Compare'), '[data-testid=compare-summary]')],
+    () => pressButton(page, 'Back'),
+    () => pressButton(page, 'Back'),
+  );
 });
 
-test('reading', async ({ page }) => {
-  const goBack = () => pressButton(page, 'Back');
-  await getTab(page, 'Learn').click();
-  await recordResponse(page, 'Open an article', () => timeTap(getButton(page, /^Volume control/), HEADING), goBack);
-
-  const tutorialCard = page.getByRole('button', { name: TUTORIAL_TITLE });
-  await getTab(page, 'Tutorials').click();
-  await recordResponse(page, 'Open a tutorial', () => timeTap(tutorialCard, HEADING), goBack);
-  await tutorialCard.click();
-  await recordResponse(
+test('learn', async ({ page }) => {
+  await recordResponses(
     page,
-    'Begin a tutorial',
-    () => timeTap(getButton(page, 'Begin step 1'), '[role=timer]'),
-    async () => {
-      await pressButton(page, 'Leave tutorial');
-      await pressButton(page, 'Leave');
-      await tutorialCard.click();
-    },
+    () => relaunchApp(page),
+    ['Learn tab: first opening', () => timeTap(getTab(page, 'Learn'), TOPIC_CARD)],
+    ['Simulator tab', () => timeTap(getTab(page, 'Simulator'), SELECTED_TAB)],
+    ['Learn tab: later opening', () => timeTap(getTab(page, 'Learn'), SELECTED_TAB)],
+    ['Open an article', () => timeTap(page.locator(TOPIC_CARD), HEADING)],
+    ['Back', () => timeTap(getButton(page, 'Back'), HEADING)],
+    ['Learn search: first letter', () => timeKeyPress(page.getByRole('searchbox'), 'p', '[role=button]')],
+    ['Learn search: next letter', () => timeKeyPress(page.getByRole('searchbox'), 'l', '[role=button]')],
+  );
+});
+
+test('tutorials', async ({ page }) => {
+  await getTab(page, 'Tutorials').click();
+  await recordResponses(
+    page,
+    ['Open a tutorial', () => timeTap(page.locator(TUTORIAL_CARD), HEADING)],
+    ['Begin a tutorial', () => timeTap(getButton(page, 'Begin step 1'), '[role=timer]')],
+    ['Check', () => timeTap(getButton(page, 'Check'), '[data-testid=step-card] [aria-disabled], [role=dialog]')],
+    ['Skip a step', () => timeTap(getButton(page, /0 points$/), HEADING)],
+    ['Next step', () => timeTap(getButton(page, /^Continue to step/), HEADING)],
+    () => pressButton(page, 'Leave tutorial'),
+    () => pressButton(page, 'Leave'),
   );
 });
 
 for (const rowCount of [10, 1000]) {
-  test(`${rowCount} presets`, async ({ page }) => {
+  const name = `${rowCount} presets`;
+  test(name, async ({ page }) => {
     const presets = Array.from({ length: rowCount }, (_, index) =>
-      createPreset({ id: `${index}`, createdAt: createTimestamp(index) }),
+      createPreset({ id: `${index}`, name: `Preset ${index}`, createdAt: createTimestamp(index) }),
     );
     await insertRows(page, 'presets', presets.map(serializePreset));
-    await recordListOpening(`${rowCount} presets`, getButton(page, 'Presets'), '[aria-label^="Load "]');
+    await recordResponses(
+      page,
+      () => relaunchApp(page),
+      [`${name}: screen`, () => timeTap(getButton(page, 'Presets'), HEADING)],
+      () => relaunchApp(page),
+      [`${name}: rows`, () => timeTap(getButton(page, 'Presets'), PRESET_ROW)],
+      [`${name}: delete`, () => timeTap(getButton(page, /^Delete /).first(), PRESET_ROW)],
+      [`${name}: undo`, () => timeTap(getButton(page, 'Undo'), PRESET_ROW)],
+      () => pressButton(page, 'Close'),
+      () => pressButton(page, 'Save preset'),
+      [`${name}: save`, () => timeTap(getButton(page, 'Save'), '[role=status]')],
+      () => pressButton(page, 'Presets'),
+      () => pressButton(page, /^Rename .* on VCV/),
+      () => page.getByRole('textbox').fill('Renamed'),
+      [`${name}: rename`, () => timeTap(getButton(page, 'Save'), PRESET_ROW)],
+    );
   });
 }
 
 for (const rowCount of [50, 5000]) {
-  test(`${rowCount} attempts`, async ({ page }) => {
+  const name = `${rowCount} attempts`;
+  test(name, async ({ page }) => {
     const attempts = Array.from({ length: rowCount }, (_, index) =>
       createAttempt({ id: `${index}`, tutorialId: 'pressure-control', startedAt: createTimestamp(index) }),
     );
     await insertRows(page, 'attempts', attempts.map(serializeAttempt));
-    await recordListOpening(`${rowCount} attempts`, getTab(page, 'Progress'), '[role=button][aria-label*=Scored]');
+    await recordResponses(
+      page,
+      () => relaunchApp(page),
+      [`${name}: Tutorials tab`, () => timeTap(getTab(page, 'Tutorials'), TUTORIAL_CARD)],
+      () => relaunchApp(page),
+      [`${name}: screen`, () => timeTap(getTab(page, 'Progress'), HEADING)],
+      () => relaunchApp(page),
+      [`${name}: rows`, () => timeTap(getTab(page, 'Progress'), ATTEMPT_ROW)],
+      () => page.locator(ATTEMPT_ROW).first().click(),
+      [`${name}: delete`, () => timeTap(getButton(page, /^Delete/), ATTEMPT_ROW)],
+      [`${name}: undo`, () => timeTap(getButton(page, 'Undo'), ATTEMPT_ROW)],
+    );
   });
 }
 
 test('cold start', async ({ page }) => {
-  await recordResponse(page, 'Cold start', await createLaunchTimer(page, WAVEFORMS));
+  await recordResponses(page, ['Cold start', await createLaunchTimer(page, WAVEFORMS)]);
 });

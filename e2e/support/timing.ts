@@ -52,6 +52,13 @@ export async function timeTap(control: Locator, resultSelector: string) {
   return traceResponse(page, () => page.touchscreen.tap(x + width / 2, y + height / 2));
 }
 
+export async function timeKeyPress(field: Locator, key: string, resultSelector: string) {
+  const page = field.page();
+  await field.focus();
+  await page.evaluate(markResponse, { resultSelector, eventType: 'keydown' });
+  return traceResponse(page, () => page.keyboard.press(key));
+}
+
 /** Times one move of a drag that is under way. */
 export async function timeDrag(control: Locator, resultSelector: string) {
   const page = control.page();
