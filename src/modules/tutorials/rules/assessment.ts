@@ -9,8 +9,8 @@ import type { Observation } from './observation';
 
 /** Longer than the slowest acceptable breath, 7.5 s, with a hold in it. */
 const NO_BREATH_TICKS = convertSecondsToTicks(12);
-/** Every transient is over by then. Missed efforts can persist in a pattern other than the forecast one. */
-const FORECAST_VALIDITY_TICKS = convertSecondsToTicks(90);
+/** Five time constants of the gases. This long after a change, the live readouts are the steady state. */
+const SETTLING_TICKS = convertSecondsToTicks(150);
 
 export type MissDirection = 'tooHigh' | 'tooLow';
 
@@ -21,7 +21,7 @@ export type TargetAssessment = Readonly<{
   /** The live readout, in the engine's unit. */
   value: number | null;
   status: TargetStatus;
-  /** The side of the range on which the value will settle. Null when it is met or is heading into the range. */
+  /** The side of the range on which the value will settle. Null when it is met, or a miss is not yet certain. */
   missDirection: MissDirection | null;
 }>;
 
@@ -34,7 +34,7 @@ export type StepAssessment = Readonly<{
   /** The safety limits outside which a value will settle. */
   safetyViolations: readonly TargetAssessment[];
   blocker: Blocker | null;
-  /** `pending`: the response to a change is not yet measured, or every value is heading into its range. */
+  /** `pending`: the response to a change is not yet measured, or a value is still moving and no miss is certain. */
   verdict: 'onTarget' | 'pending' | 'offTarget';
 }>;
 
@@ -45,18 +45,24 @@ export function compareWithTarget(target: Target, value: number, co2Unit: Co2Uni
   return MISS_DIRECTIONS[getRangeStatus(target.metric, value, target, co2Unit)];
 }
 
+/** Null when `forecast` is empty, or its values lie on both sides of a bound. */
+function findSettledValue(target: Target, forecast: readonly Readouts[], co2Unit: Co2Unit): number | null {
+  const values = forecast.map((readouts) => readouts[target.metric] ?? 0);
+  const comparisons = new Set(values.map((value) => compareWithTarget(target, value, co2Unit)));
+  return comparisons.size === 1 ? values[0]! : null;
+}
+
 function assessTarget(target: Target, forecast: readonly Readouts[], observation: Observation): TargetAssessment {
   const { state, targetVitals, co2Unit } = observation;
   const value = state.readouts[target.metric];
   if (value === null) return { target, value, status: 'tooLow', missDirection: 'tooLow' };
 
-  const settledValue = { ...state.readouts, ...targetVitals }[target.metric];
+  const presentTargetValue = { ...state.readouts, ...targetVitals }[target.metric];
+  const settledValue = findSettledValue(target, forecast, co2Unit) ?? presentTargetValue;
   const liveMiss = compareWithTarget(target, value, co2Unit);
   const settledMiss = compareWithTarget(target, settledValue, co2Unit);
-  const isTransient =
-    forecast.length > 0 &&
-    forecast.every((readouts) => compareWithTarget(target, readouts[target.metric] ?? 0, co2Unit) !== settledMiss);
-  const missDirection = isTransient ? null : settledMiss;
+  // The patient can settle in another pattern than the forecast one, so the present breaths must confirm a miss.
+  const missDirection = compareWithTarget(target, presentTargetValue, co2Unit) === settledMiss ? settledMiss : null;
 
   if (liveMiss !== settledMiss) {
     return { target, value, status: settledValue > value ? 'rising' : 'falling', missDirection };
@@ -80,6 +86,12 @@ function findBlocker({ requiredMode }: TutorialStep, lastChange: LastChange, sta
   return state.isBackupActive ? 'backupVentilation' : null;
 }
 
+/** Empty during a complication, which the forecast does not model. */
+function getSteadyStateReadouts(lastChange: LastChange, state: SimState): readonly Readouts[] {
+  if (state.untreatedComplication !== null) return [];
+  return state.tick - lastChange.tick < SETTLING_TICKS ? forecastReadouts(state.scenario) : [state.readouts];
+}
+
 export function assessStep(
   step: TutorialStep,
   safetyLimits: readonly Target[],
@@ -89,9 +101,7 @@ export function assessStep(
   const { state } = observation;
   const isMeasured = getMeasuredBreaths(state, lastChange.tick).length > 0;
   // Waiting for a whole breath also keeps a held stepper from running a forecast for each value.
-  const isSettling =
-    isMeasured && state.untreatedComplication === null && state.tick - lastChange.tick < FORECAST_VALIDITY_TICKS;
-  const forecast = isSettling ? forecastReadouts(state.scenario) : [];
+  const forecast = isMeasured ? getSteadyStateReadouts(lastChange, state) : [];
   const blocker = findBlocker(step, lastChange, state);
   const targets = step.targets.map((target) => assessTarget(target, forecast, observation));
   const safetyViolations = safetyLimits

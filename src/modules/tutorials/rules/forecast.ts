@@ -2,7 +2,10 @@ import { runToCompletion, settleSimulation, type Readouts, type Scenario } from 
 
 /** Covers the alternation of mandatory and supported breaths at SIMV's lowest rate. */
 const SAMPLED_DURATION_S = 15;
-/** Effort that follows PaCO2 outlasts the run-up: missed efforts can cease once CO2 has risen enough. */
+/**
+ * A patient with effort outlasts the run-up. Its accelerated gases exaggerate irregular breaths, and missed efforts can
+ * cease once PaCO2 has risen enough.
+ */
 const EFFORT_SETTLING_S = 90;
 
 /** `readouts` is empty until `steps` is exhausted. */
@@ -12,7 +15,7 @@ const forecastsByScenario = new WeakMap<Scenario, Forecast>();
 
 function* collectReadouts(scenario: Scenario, output: Readouts[]): Generator<void, void> {
   const simulation = yield* settleSimulation(scenario);
-  const settlingS = scenario.patient.restingPaco2MmHg === undefined ? 0 : EFFORT_SETTLING_S;
+  const settlingS = scenario.patient.spontaneous ? EFFORT_SETTLING_S : 0;
   for (let elapsedS = 0; elapsedS < settlingS + SAMPLED_DURATION_S; elapsedS += 1) {
     simulation.advanceSeconds(1);
     yield;

@@ -120,8 +120,26 @@ it.each(TUTORIALS)('$id ends without an alarm when every step is solved', (tutor
 it.each([
   { pressureSupportCmH2O: 17, triggerFlowLpm: 4 },
   { pressureSupportCmH2O: 17, triggerFlowLpm: 3, peepCmH2O: 5 },
+  { pressureSupportCmH2O: 18, triggerFlowLpm: 2, peepCmH2O: 5 },
 ])('passes an immediate Check of %j, whose missed efforts cease as PaCO2 rises', (changes) => {
   const player = new TutorialPlayer(getTutorial('copd-missed-efforts'));
 
   expect(player.applySettings(changes).completeCheck().run.phase).toBe('passed');
 });
+
+it('misses on excess support whose missed efforts begin only after the first five breaths', () => {
+  const player = new TutorialPlayer(getTutorial('copd-missed-efforts')).applySolution();
+
+  expect(player.applySettings({ pressureSupportCmH2O: 18, peepCmH2O: 8 }).completeCheck().run.phase).toBe('missed');
+});
+
+it.each([0, 160])(
+  'passes a Check after %d s in SIMV, whose mix of breaths moves the PaCO2 target out of range',
+  (delayS) => {
+    const player = new TutorialPlayer(getTutorial('simv-weak-breathing')).solveUntilStep(2).applySolution();
+
+    player.applySettings({ rateBpm: 10, inspTimeS: 1.3 }).advanceSeconds(delayS);
+
+    expect(player.completeCheck().run.phase).toBe('passed');
+  },
+);
