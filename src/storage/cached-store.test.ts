@@ -69,6 +69,16 @@ describe('lists', () => {
     expect(cached.presetCache.state.getState()).toEqual({ items: [createPreset({ id: 'existing' })], status: 'ready' });
   });
 
+  it('recover from a failed read on the next write', async () => {
+    fakeStore.failNext('readFailed');
+    await loadLists();
+
+    await cached.store.savePreset(createPreset({ id: 'new' }));
+    await flushPromises();
+
+    expect(cached.presetCache.state.getState().items).toMatchObject([{ id: 'new' }, { id: 'existing' }]);
+  });
+
   it('discard a read that started before a write and finished after it', async () => {
     let resolveStaleRead;
     jest.spyOn(fakeStore, 'listPresets').mockReturnValueOnce(new Promise((resolve) => (resolveStaleRead = resolve)));

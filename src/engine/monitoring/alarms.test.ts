@@ -1,6 +1,9 @@
 import { PATIENTS } from '@/content/patients';
 import { advanceUntil, collectBreaths, getAlarmTypes, getReadouts, loadPatient } from '@test/simulation';
 
+import { DEFAULT_ALARM_LIMITS } from './alarm-limits';
+import { Alarms } from './alarms';
+
 function advanceUntilAlarm(simulation, type) {
   return advanceUntil(simulation, () => getAlarmTypes(simulation).includes(type));
 }
@@ -39,6 +42,27 @@ describe('raising', () => {
     simulation.applySettings({ tidalVolumeMl });
 
     expect(advanceUntilAlarm(simulation, type)).toBeCloseTo(15, 1);
+  });
+
+  it('raises autoPeep on the second breath above the limit', () => {
+    const simulation = loadPatient('acute-asthma', { rateBpm: 24 }, { autoPeepCmH2O: 20 });
+    const changeTick = simulation.tick;
+
+    simulation.applyAlarmLimits({ autoPeepCmH2O: 5 });
+    advanceUntilAlarm(simulation, 'autoPeep');
+
+    expect(simulation.getState().breaths.filter(({ endTick }) => endTick >= changeTick)).toHaveLength(2);
+  });
+
+  it.each([
+    [50.4, []],
+    [50.5, [{ type: 'highEtco2' }]],
+  ])('compares EtCO2 %d with the limit as displayed', (etco2, expected) => {
+    const alarms = new Alarms();
+
+    alarms.checkVitals(0, { spo2: 99, etco2 }, { alarmLimits: DEFAULT_ALARM_LIMITS });
+
+    expect(alarms.active).toMatchObject(expected);
   });
 
   it('raises apnoea 20 s after the start of the last breath', () => {
@@ -88,6 +112,18 @@ describe('clearing', () => {
     expect(getAlarmTypes(simulation)).toEqual(['highVt']);
   });
 
+  it.each([
+    [2999, 1],
+    [3000, 0],
+  ])('%d ticks after the last violation, without an intervention, the alarm count is %d', (tick, expectedCount) => {
+    const alarms = new Alarms();
+    alarms.checkVitals(0, { spo2: 85 }, { alarmLimits: DEFAULT_ALARM_LIMITS });
+
+    alarms.checkVitals(tick, { spo2: 95 }, { alarmLimits: DEFAULT_ALARM_LIMITS });
+
+    expect(alarms.active).toHaveLength(expectedCount);
+  });
+
   it('stays active while only the mandatory breaths of SIMV violate the limit', () => {
     const simulation = loadPatient('healthy-spontaneous', {
       mode: 'SIMV',
@@ -124,6 +160,14 @@ describe('silence', () => {
     expect(advanceUntil(simulation, ({ silenceRemainingS }) => silenceRemainingS === 0)).toBe(120);
   });
 
+  it('does not start without an active alarm', () => {
+    const simulation = loadPatient('ards');
+
+    simulation.silenceAlarms();
+
+    expect(simulation.getState().silenceRemainingS).toBe(0);
+  });
+
   it('keeps the alarms active', () => {
     const simulation = loadPatient('ards', { tidalVolumeMl: 700 });
 
@@ -141,6 +185,10 @@ describe('silence', () => {
 
     expect(simulation.getState().silenceRemainingS).toBe(0);
   });
+});
+
+it('rejects a limit outside its range', () => {
+  expect(loadPatient('ards').applyAlarmLimits({ apnoeaS: 61 })).toMatchObject({ code: 'outOfRange', key: 'apnoeaS' });
 });
 
 it('rejects a low VT limit that is not below the high limit', () => {

@@ -11,3 +11,12 @@ it.each([
 
   expect(describeResultAge(snapshot.tick - ageS * 100, snapshot)).toBe(expected);
 });
+
+it('ignores a change of settings that precedes the result', () => {
+  const session = createSession();
+  session.applySettings({ peepCmH2O: 8 });
+  session.advanceTicks(100);
+  const { snapshot } = session.getState();
+
+  expect(describeResultAge(snapshot.tick, snapshot)).toBe('Just now');
+});

@@ -51,6 +51,17 @@ describe('complications', () => {
     expect(session.getState().incident).toMatchObject({ type: 'cuffLeak', isNamed: false });
   });
 
+  it('does not change a treated incident on a later treatment', () => {
+    const session = createSession();
+    session.startComplication('cuffLeak');
+    session.applyTreatment('inflateCuff');
+    const { incident } = session.getState();
+
+    session.applyTreatment('suction');
+
+    expect(session.getState().incident).toBe(incident);
+  });
+
   it('picks each complication except the excluded one', () => {
     const types = [0, 0.2, 0.4, 0.6, 0.99].map((random) => {
       jest.spyOn(Math, 'random').mockReturnValueOnce(random);

@@ -47,6 +47,20 @@ describe('the streak', () => {
     expect(player.dispatch(updateRun).run.heldBreathCount).toBe(5);
   });
 
+  it('does not count breaths while a gas is still heading into its range', () => {
+    const { run } = startTutorial().solveUntilStep(1).advanceSeconds(60).applySolution().advanceSeconds(15);
+
+    expect(run).toMatchObject({ heldBreathCount: 0, assessment: { verdict: 'pending' } });
+  });
+
+  it('restarts when a value leaves its range without a change of settings', () => {
+    const { run } = startTutorial().applySolution().advanceUntilHeld(3);
+    const { state } = run.observation;
+    const observation = { ...run.observation, state: { ...state, readouts: { ...state.readouts, vte: 700 } } };
+
+    expect(updateRun(run, observation).heldBreathCount).toBe(0);
+  });
+
   it('does not count backup breaths', () => {
     const player = startTutorial().solveUntilStep(2).applySettings({ mode: 'PSV', peepCmH2O: 5 });
 
