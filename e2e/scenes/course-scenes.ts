@@ -35,6 +35,7 @@ export const COURSE_SCENES: SceneGroup[] = [
     launchOptions: createRelaunchOptions(),
     scenes: {
       step: (page) => beginTutorial(page, 'SIMV for weak breathing'),
+      'more-settings': (page) => pressButtons(page, '2 more settings'),
       bedside: (page) => pressButtons(page, 'Swap view'),
       loops: (page) => pressButtons(page, 'Loops'),
       frozen: (page) => pressButtons(page, 'Freeze'),

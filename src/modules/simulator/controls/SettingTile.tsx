@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { CompleteSettings } from '@/engine';
 import { appendUnit, formatSettingValue, MODE_FORMAT, SETTINGS } from '@/shared/format';
-import { colors, fontScaleLimits, radii, space, textStyles, toneColors, type TextVariant } from '@/shared/theme';
+import { colors, radii, space, toneColors, type TextVariant } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -20,6 +20,7 @@ type SettingTileProps = {
   controlKey: ControlKey;
   settings: CompleteSettings;
   isSelected: boolean;
+  maxFontScale: number;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 };
@@ -33,7 +34,14 @@ function describeValue(key: ControlKey, settings: CompleteSettings): TileValue {
   return { text, variant: 'settingValue', hasWarning: hasInverseRatioWarning(key, settings) };
 }
 
-export function SettingTile({ controlKey, settings, isSelected, onPress, style }: SettingTileProps): ReactElement {
+export function SettingTile({
+  controlKey,
+  settings,
+  isSelected,
+  maxFontScale,
+  onPress,
+  style,
+}: SettingTileProps): ReactElement {
   const { label, name, unit } = CONTROLS[controlKey];
   const { text, variant, hasWarning } = describeValue(controlKey, settings);
 
@@ -47,11 +55,7 @@ export function SettingTile({ controlKey, settings, isSelected, onPress, style }
       style={[styles.tile, style, isSelected && styles.selectedTile, hasWarning && styles.warningTile]}
     >
       <View style={styles.value}>
-        <FittedText
-          variant={variant}
-          maxFontScale={fontScaleLimits.dense}
-          color={isSelected ? colors.accent : colors.text}
-        >
+        <FittedText variant={variant} maxFontScale={maxFontScale} color={isSelected ? colors.accent : colors.text}>
           {text}
         </FittedText>
       </View>
@@ -59,7 +63,7 @@ export function SettingTile({ controlKey, settings, isSelected, onPress, style }
         {hasWarning && <Icon name="alert" size={12} color={toneColors.warning.text} />}
         <FittedText
           variant="tabLabel"
-          maxFontScale={fontScaleLimits.dense}
+          maxFontScale={maxFontScale}
           color={hasWarning ? toneColors.warning.text : colors.textSecondary}
         >
           {unit !== '' && unit.length <= MAX_UNIT_LENGTH ? `${label} ${unit}` : label}
@@ -72,7 +76,8 @@ export function SettingTile({ controlKey, settings, isSelected, onPress, style }
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
-    justifyContent: 'center',
+    padding: 1,
+    paddingBottom: 3,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
@@ -85,6 +90,6 @@ const styles = StyleSheet.create({
   },
   warningTile: { backgroundColor: toneColors.warning.fill },
   // Keeps the label of a worded value level with those of the numbers.
-  value: { minHeight: textStyles.settingValue.lineHeight, maxWidth: '100%', justifyContent: 'center' },
+  value: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
 });

@@ -65,7 +65,8 @@ function ControlEditor({ controlKey, ...controlProps }: ControlProps & { control
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.sm, paddingTop: 2, paddingBottom: 3 },
-  cardWithModeTile: { paddingHorizontal: space.xs, paddingTop: space.xs, paddingBottom: 0 },
+  // Seven tiles are then exactly a touch target wide on a 360 pt phone.
+  cardWithModeTile: { paddingHorizontal: 7, paddingTop: 5, paddingBottom: 0 },
   tileEditor: { paddingVertical: space.xs },
   rowEditor: {
     marginTop: space.xs,
