@@ -26,23 +26,22 @@ export function HoldResultRows({ result }: { result: HoldResult }): ReactElement
           accessible
           role="group"
           aria-label={[describeValue(row), row.definition, row.arithmetic].filter(Boolean).join('. ')}
-          style={[styles.row, index % 2 === 0 && styles.stripedRow]}
+          style={[styles.row, index % 2 === 0 && styles.stripedRow, index === rows.length - 1 && styles.lastRow]}
         >
-          <View style={styles.names}>
-            <CompactText variant="captionStrong">{row.name}</CompactText>
-            <CompactText variant="axis" color={colors.textSecondary}>
-              {row.definition}
+          <View style={styles.line}>
+            <CompactText variant="captionStrong" style={styles.name}>
+              {row.name}
             </CompactText>
-          </View>
-          {row.arithmetic !== null && <CompactText color={colors.textSecondary}>{row.arithmetic} =</CompactText>}
-          <View style={styles.value}>
             <CompactText variant="valueSmall" color={warning ? colors.textSecondary : colors.accent}>
               {row.valueText}
             </CompactText>
-            <CompactText variant="axis" color={colors.textSecondary}>
+            <CompactText variant="axis" color={colors.textSecondary} style={styles.unit}>
               {row.unit}
             </CompactText>
           </View>
+          <CompactText variant="axis" color={colors.textSecondary}>
+            {row.arithmetic === null ? row.definition : `${row.definition} = ${row.arithmetic}`}
+          </CompactText>
         </View>
       ))}
       {warning && (
@@ -55,9 +54,12 @@ export function HoldResultRows({ result }: { result: HoldResult }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.md },
+  row: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: 2 },
+  lastRow: { paddingBottom: 6 },
   stripedRow: { backgroundColor: colors.accentTintLight },
-  names: { flex: 1 },
-  value: { minWidth: 56, alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  name: { flex: 1 },
+  // A common width aligns the values.
+  unit: { width: '23%' },
   warning: { paddingHorizontal: space.md, paddingVertical: space.sm },
 });
