@@ -18,7 +18,7 @@ export const textStyles = {
   detail: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   detailMedium: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
   detailStrong: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
-  instruction: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  instruction: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 17 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontFamilies.semiBold, fontSize: 12, lineHeight: 16 },
@@ -44,7 +44,7 @@ export type TextVariant = keyof typeof textStyles;
 
 /** The largest system font scale that each kind of text follows. */
 export const fontScaleLimits = {
-  /** Chart labels, and rows of tiles or readouts, which are full at this scale on a 360 pt phone. */
+  /** Rows of seven tiles or six readout labels, which are full at this scale on a phone. */
   dense: 1.15,
   /** Controls and instruments. */
   compact: 1.3,

@@ -6,7 +6,6 @@ import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 import { Touchable } from '@/shared/ui/Touchable';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
-import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 import { usePrefs } from '@/storage';
 
 import { useSession, useSessionState } from '../session/SessionProvider';
@@ -37,10 +36,9 @@ export function AlarmBanner(): ReactElement {
   const activeColors = priority && (isSilenced ? SILENCED_COLORS : alarmColors[priority]);
   const { text: color, fill } = activeColors ?? IDLE_COLORS;
   const labelLineCount = notice ? 1 : 2;
-  const height = useScaledHeight(MIN_TOUCH_TARGET);
 
   return (
-    <View testID="alarm-banner" style={[styles.banner, { height, backgroundColor: fill }]}>
+    <View testID="alarm-banner" style={[styles.banner, { backgroundColor: fill }]}>
       {priority && isRunning && !isSilenced && <AlarmPulse priority={priority} />}
       <Touchable
         aria-label={`${summary}. ${notice ? `${notice.summary}. ` : ''}Alarms and limits`}
@@ -77,8 +75,8 @@ export function AlarmBanner(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row' },
+  banner: { flexDirection: 'row', height: MIN_TOUCH_TARGET },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.md },
-  text: { flex: 1 },
+  text: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   limitsLink: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
 });

@@ -5,7 +5,6 @@ import { fontScaleLimits, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/s
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Typography } from '@/shared/ui/Typography';
-import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 import { usePrefs, useUpdatePrefs } from '@/storage';
 
 import { useVentilatorNotice } from '../alarms/use-ventilator-notice';
@@ -17,7 +16,6 @@ export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner
   const updatePrefs = useUpdatePrefs();
   const hasAlarm = useSessionState(({ snapshot }) => snapshot.activeAlarms.length > 0);
   const notice = useVentilatorNotice();
-  const bannerHeight = useScaledHeight(MIN_TOUCH_TARGET);
   const isOverBanner = placement === 'overBanner';
   const isBannerIdle = !hasAlarm && !notice;
   if (isSimulatorTipDismissed || (isOverBanner && !isBannerIdle)) return null;
@@ -29,7 +27,7 @@ export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner
 
   const color = toneColors.accent.text;
   return (
-    <View style={[styles.tip, styles[placement], isOverBanner && { height: bannerHeight }]}>
+    <View style={[styles.tip, styles[placement]]}>
       <Icon name="gesture-tap" size={18} color={color} />
       <Typography variant="captionStrong" color={color} maxFontScale={fontScaleLimits.compact} style={styles.text}>
         Try it: change a setting, watch the traces.
@@ -58,10 +56,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     width: '100%',
+    minHeight: MIN_TOUCH_TARGET,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  text: { flex: 1, paddingLeft: space.sm, paddingVertical: space.xs },
+  text: { flex: 1, paddingLeft: space.sm, paddingVertical: 1 },
   // The touch target overhangs the tip, which stays one line high to leave the traces their height.
   dismissButton: { marginVertical: -space.sm },
 });

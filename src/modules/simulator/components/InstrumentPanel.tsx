@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 
 import { MIN_TOUCH_TARGET, panelColors, radii, space } from '@/shared/theme';
 import { PanelTabs } from '@/shared/ui/PanelTabs';
-import { useDenseFontScale } from '@/shared/ui/use-scaled-height';
 
 import { AlarmBanner } from '../alarms/AlarmBanner';
 import { useSession, useSessionState } from '../session/SessionProvider';
@@ -11,6 +10,7 @@ import { BedsideMonitor } from '../traces/BedsideMonitor';
 import { hasRoomBesideLanes } from '../traces/frozen/frozen-arrangement';
 import { VentilatorTraces } from '../traces/VentilatorTraces';
 import { TrendsView } from '../trends/TrendsView';
+import { PanelTabRail } from './PanelTabRail';
 import { chooseReadoutDensity } from './readout-density';
 import { ReadoutGrid } from './ReadoutGrid';
 import { getTraceTabs } from './trace-tabs';
@@ -20,18 +20,19 @@ const TRENDS_TAB = { value: 'trends', label: 'Trends' } as const;
 /** The tabs' touch targets extend beyond this height, over the title of the first trace. */
 const TABS_HEIGHT_PT = 36;
 
-type InstrumentPanelProps = { isTablet: boolean; hasTabs: boolean };
+type InstrumentPanelProps = { isTablet: boolean; tabsVariant: 'row' | 'rail' | 'none' };
 
-export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): ReactElement {
+export function InstrumentPanel({ isTablet, tabsVariant }: InstrumentPanelProps): ReactElement {
   const session = useSession();
   const view = useSessionState((state) => state.view);
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
   const [instrumentsSize, setInstrumentsSize] = useState({ width: 0, height: Infinity });
+  const { fontScale } = useWindowDimensions();
   const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
   const frozenContent = hasRoomBesideLanes(instrumentsSize) ? 'wideFrozen' : 'frozen';
-  const unscaledHeight = instrumentsSize.height / useDenseFontScale();
-  const density = chooseReadoutDensity(isFrozen && tab !== 'trends' ? frozenContent : tab, unscaledHeight);
+  const content = isFrozen && tab !== 'trends' ? frozenContent : tab;
+  const density = chooseReadoutDensity(content, instrumentsSize.height, fontScale);
 
   function measureInstruments({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that the navigator hides measures zero.
@@ -45,7 +46,7 @@ export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): Re
         <BedsideMonitor />
       ) : (
         <>
-          {hasTabs && !isFrozen && (
+          {tabsVariant === 'row' && !isFrozen && (
             <PanelTabs
               options={[...getTraceTabs(isTablet), TRENDS_TAB]}
               value={tab}
@@ -54,7 +55,12 @@ export function InstrumentPanel({ isTablet, hasTabs }: InstrumentPanelProps): Re
             />
           )}
           <View style={styles.instruments} onLayout={measureInstruments}>
-            {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
+            <View style={styles.chartRow}>
+              <View style={styles.charts}>
+                {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
+              </View>
+              {tabsVariant === 'rail' && !isFrozen && <PanelTabRail value={tab} onChange={session.setPanelTab} />}
+            </View>
             {density !== 'hidden' && <ReadoutGrid isDense={density === 'dense'} />}
           </View>
         </>
@@ -71,5 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: panelColors.background,
   },
   instruments: { flex: 1, paddingTop: 2, paddingBottom: space.xs },
+  chartRow: { flex: 1, flexDirection: 'row' },
+  charts: { flex: 1 },
   tabs: { zIndex: 1, marginBottom: TABS_HEIGHT_PT - MIN_TOUCH_TARGET },
 });

@@ -23,7 +23,7 @@ const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
     hitSlop: { top: 2, bottom: 2 },
   },
   dense: {
-    frame: { alignItems: 'center', paddingTop: 2 },
+    frame: { alignItems: 'center', justifyContent: 'flex-end', paddingTop: 2 },
     labelVariant: 'axis',
     valueVariant: 'readoutSmall',
     hitSlop: { top: 5, bottom: 5 },
@@ -51,7 +51,7 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
     accessibilityLabel,
   } = useReadout(metric);
   const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
-  const labelProps = { color: labelColor, maxFontScale: fontScaleLimits.dense };
+  const labelProps = { color: labelColor, maxFontScale: fontScaleLimits[variant === 'dense' ? 'dense' : 'compact'] };
 
   return (
     <Touchable
@@ -65,7 +65,7 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
         {isEstimated ? `${label} est.` : label}
       </FittedText>
       <View style={styles.valueRow}>
-        <FittedText variant={valueVariant} color={valueColor} maxFontScale={fontScaleLimits.dense} style={styles.value}>
+        <FittedText variant={valueVariant} color={valueColor} style={styles.value}>
           {text}
         </FittedText>
         <View style={[styles.suffixes, patientRateBpm !== null && styles.stackedSuffixes]}>

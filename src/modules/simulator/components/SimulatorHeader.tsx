@@ -42,8 +42,8 @@ export function SimulatorHeader({ onOpenPresets }: { onOpenPresets: () => void }
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  header: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 2 },
   patient: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: MIN_TOUCH_TARGET },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1, paddingBottom: 2 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -198,6 +198,16 @@ it('keeps the settings in view while Tools is open on a tablet', async () => {
   expect(screen.getByRole('radio', { name: 'VCV' })).toBeOnTheScreen();
 });
 
+it('selects a panel tab from the rail of a short phone', async () => {
+  setWindowSize(360, 640);
+  const { session } = await renderWithSession(<SimulatorWorkspace />);
+  act(() => session.setPanelTab('trends'));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Waves' }));
+
+  expect(session.getState().panelTab).toBe('waveforms');
+});
+
 it('uncovers the alarm banner of a short phone when an alarm starts', async () => {
   setWindowSize(360, 640);
   const { session } = await renderWithSession(<SimulatorWorkspace />);

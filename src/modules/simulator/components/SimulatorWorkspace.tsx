@@ -49,8 +49,9 @@ export function SimulatorWorkspace({
   const isToolbarBesidePanel = isSideBySide && !stepCard;
   // A side column that holds only the toolbar gives its width to the frozen traces.
   const isToolbarOnly = isToolbarBesidePanel && isFrozen && !isToolsOpen;
-  // Tools is taller than the settings of a short phone, and would otherwise displace the readouts.
+  // Tools is taller than the settings of a short phone, and leaves too little height for the tab rail.
   const hasPanelTabs = !isTutorial && !(isShortPhone && isToolsOpen);
+  const tabsVariant = isShortPhone ? 'rail' : 'row';
   const sideStyle = isToolbarOnly ? styles.toolbarColumn : styles.sideControls;
 
   const toolbar = (
@@ -66,7 +67,7 @@ export function SimulatorWorkspace({
       <View style={[styles.body, isSideBySide && styles.sideBySide, isLandscapePhone && styles.headerless]}>
         {!isSideBySide && spacedStepCard}
         <View style={styles.panelColumn}>
-          <InstrumentPanel isTablet={layout === 'tablet'} hasTabs={hasPanelTabs} />
+          <InstrumentPanel isTablet={layout === 'tablet'} tabsVariant={hasPanelTabs ? tabsVariant : 'none'} />
           {isShortPhone && !isTutorial && <FirstVisitTip placement="overBanner" />}
           {!isToolbarBesidePanel && toolbar}
         </View>
@@ -92,7 +93,7 @@ const styles = StyleSheet.create({
   headerless: { paddingTop: space.xs },
   stepCard: { marginBottom: space.xs },
   // The panel takes the height that the controls leave. Only at this minimum, as with large text, do they scroll.
-  panelColumn: { flex: 1, minHeight: 204 },
+  panelColumn: { flex: 1, minHeight: 196 },
   stackedControls: { flexShrink: 1 },
   sideControls: { width: '49%', minWidth: 328, maxWidth: 360 },
   toolbarColumn: { width: 76 },

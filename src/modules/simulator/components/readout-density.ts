@@ -1,23 +1,29 @@
+import { fontScaleLimits } from '@/shared/theme';
+
 import type { PanelTab } from '../session/session';
 
 export type ReadoutDensity = 'regular' | 'dense' | 'hidden';
 
 type PanelContent = PanelTab | 'frozen' | 'wideFrozen';
 
-/** The heights from which each density still leaves the content legible. */
-const MIN_HEIGHTS_PT: Record<PanelContent, { regular: number; dense: number }> = {
-  waveforms: { regular: 305, dense: 172 },
-  loops: { regular: 305, dense: 220 },
-  frozen: { regular: 460, dense: 300 },
+/** At the default font size. */
+const READOUT_HEIGHTS_PT = { regular: 112, dense: 74 };
+
+/** The height that the content keeps above the readouts of each density. */
+const MIN_CONTENT_HEIGHTS_PT: Record<PanelContent, { regular: number; dense: number }> = {
+  waveforms: { regular: 180, dense: 120 },
+  loops: { regular: 180, dense: 146 },
+  frozen: { regular: 348, dense: 226 },
   // The breath selector and the loops are beside the lanes.
-  wideFrozen: { regular: 460, dense: 240 },
+  wideFrozen: { regular: 348, dense: 166 },
   // The five lanes show their own values, so only a tablet has readouts as well.
-  trends: { regular: 520, dense: 520 },
+  trends: { regular: 408, dense: 446 },
 };
 
 /** `heightPt` is shared by `content` and the readouts, and `content` has priority. */
-export function chooseReadoutDensity(content: PanelContent, heightPt: number): ReadoutDensity {
-  const { regular, dense } = MIN_HEIGHTS_PT[content];
-  if (heightPt >= regular) return 'regular';
-  return heightPt >= dense ? 'dense' : 'hidden';
+export function chooseReadoutDensity(content: PanelContent, heightPt: number, fontScale: number): ReadoutDensity {
+  const { regular, dense } = MIN_CONTENT_HEIGHTS_PT[content];
+  const readoutScale = Math.min(fontScale, fontScaleLimits.compact);
+  if (heightPt >= regular + READOUT_HEIGHTS_PT.regular * readoutScale) return 'regular';
+  return heightPt >= dense + READOUT_HEIGHTS_PT.dense * readoutScale ? 'dense' : 'hidden';
 }

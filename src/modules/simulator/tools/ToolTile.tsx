@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, fontScaleLimits, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
+import { colors, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Touchable, type TouchableProps } from '@/shared/ui/Touchable';
@@ -39,9 +39,7 @@ export function ToolTile({ icon, label, status, variant = 'plain', ...touchableP
           </FittedText>
         ) : null}
       </View>
-      <FittedText variant="captionStrong" maxFontScale={fontScaleLimits.dense}>
-        {label}
-      </FittedText>
+      <FittedText variant="captionStrong">{label}</FittedText>
     </Touchable>
   );
 }
@@ -53,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { clamp } from '@/engine';
+import { fontScaleLimits } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 
 import { useSession } from '../session/SessionProvider';
@@ -13,11 +15,12 @@ import type { ToolsPage } from './tools-state';
 type ToolsCardProps = { page: ToolsPage; isTutorial: boolean; height: number };
 
 /** Fits a hold's four results. The menu's minimum is that of its tiles. */
-const MIN_PAGE_HEIGHT_PT = 163;
+const MIN_PAGE_HEIGHT_PT = 188;
 
 export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactElement {
   const session = useSession();
-  const sizeStyle = page === 'menu' ? { minHeight: height } : { height: Math.max(height, MIN_PAGE_HEIGHT_PT) };
+  const minPageHeight = MIN_PAGE_HEIGHT_PT * clamp(useWindowDimensions().fontScale, 1, fontScaleLimits.dense);
+  const sizeStyle = page === 'menu' ? { minHeight: height } : { height: Math.max(height, minPageHeight) };
 
   useFocusEffect(() => {
     if (Platform.OS !== 'android') return undefined;

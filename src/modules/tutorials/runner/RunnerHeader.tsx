@@ -53,7 +53,7 @@ export function RunnerHeader({ session, onClose }: { session: TutorialSession; o
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  header: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: 2 },
   titles: { flex: 1, justifyContent: 'center', gap: space.xs },
   segments: { flexDirection: 'row', gap: space.xs },
   segment: { flex: 1, height: 4, borderRadius: radii.pill, backgroundColor: colors.borderStrong },

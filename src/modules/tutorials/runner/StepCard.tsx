@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors, fontScaleLimits, MIN_TOUCH_TARGET, space, toneColors } from '@/shared/theme';
+import { colors, fontScaleLimits, MIN_TOUCH_TARGET, space, textStyles, toneColors } from '@/shared/theme';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Touchable } from '@/shared/ui/Touchable';
@@ -13,6 +13,9 @@ import { formatTutorialText, isClockRunning } from '../rules';
 import { StepStatus } from './StepStatus';
 import { TargetChips } from './TargetChips';
 import type { TutorialSession } from './tutorial-session';
+
+/** The whole text hides itself when pressed. Its target extends over the chips, to surround "Hide" on the last line. */
+const TEXT_TARGET_OVERHANG_PT = (MIN_TOUCH_TARGET - textStyles.label.lineHeight) / 2;
 
 type StepCardProps = { session: TutorialSession; onRequestHint: () => void };
 
@@ -79,7 +82,14 @@ export function StepCard({ session, onRequestHint }: StepCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, padding: 6 },
-  text: { justifyContent: 'center', minHeight: MIN_TOUCH_TARGET, paddingHorizontal: space.xs },
+  text: {
+    zIndex: 1,
+    marginBottom: -TEXT_TARGET_OVERHANG_PT,
+    paddingBottom: TEXT_TARGET_OVERHANG_PT,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   button: { paddingHorizontal: space.md },
 });

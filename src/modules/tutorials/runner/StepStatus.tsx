@@ -4,14 +4,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
-import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 
 import { REQUIRED_BREATH_COUNT, type TutorialRun } from '../rules';
 import { describeHiddenMiss, describeStreak, insertSentenceBreak } from './step-status';
 
 /** The streak, or the reason that it cannot start. Both occupy the same height. */
 export function StepStatus({ run }: { run: TutorialRun }): ReactElement {
-  const height = useScaledHeight(MIN_TOUCH_TARGET);
   const hiddenMiss = describeHiddenMiss(run);
   const streakText = describeStreak(run);
   const isChecking = run.phase === 'checking';
@@ -20,7 +18,7 @@ export function StepStatus({ run }: { run: TutorialRun }): ReactElement {
 
   if (hiddenMiss !== null) {
     return (
-      <View style={[styles.status, styles.warning, { height }]}>
+      <View style={[styles.status, styles.warning]}>
         <FittedText variant="tabLabel" color={toneColors.warning.text} numberOfLines={3}>
           {insertSentenceBreak(hiddenMiss)}
         </FittedText>
@@ -29,7 +27,7 @@ export function StepStatus({ run }: { run: TutorialRun }): ReactElement {
   }
 
   return (
-    <View accessible style={[styles.status, { height }]}>
+    <View accessible style={styles.status}>
       <View style={styles.dots}>
         {Array.from({ length: REQUIRED_BREATH_COUNT }, (_, index) => (
           <View key={index} style={[styles.dot, index < run.heldBreathCount && styles.heldDot]} />
@@ -56,7 +54,7 @@ export function StepStatus({ run }: { run: TutorialRun }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { flex: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  status: { flex: 1, height: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: 6 },
   warning: { borderRadius: space.sm, backgroundColor: toneColors.warning.fill },
   dots: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: 20 },
   dot: { width: 10, height: 10, borderWidth: 1.5, borderColor: colors.controlOutline, borderRadius: radii.pill },

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
-import { useScaledHeight } from '@/shared/ui/use-scaled-height';
 
 import type { TutorialRun } from '../rules';
 import { describeTargets, type TargetDisplay } from './target-display';
 
-const ROW_HEIGHT_PT = 40;
 const MAX_WIDE_CHIP_COUNT = 2;
 
 /** In characters. It ignores the live value, so that the chips keep their widths as it changes. */
@@ -21,10 +19,9 @@ function estimateDenseWidth({ label, valueText, shortRangeText }: TargetDisplay)
 export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
   const targets = describeTargets(run);
   const isDense = targets.length > MAX_WIDE_CHIP_COUNT;
-  const height = useScaledHeight(ROW_HEIGHT_PT);
 
   return (
-    <View style={[styles.row, { height }]}>
+    <View style={styles.row}>
       {targets.map((target) => {
         const { text: color, fill } = toneColors[target.tone];
         return (
@@ -59,7 +56,7 @@ export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
+  row: { flexDirection: 'row', gap: space.xs, height: 40 },
   chip: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
   wideChip: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
   lines: { flex: 1 },
