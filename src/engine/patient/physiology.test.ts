@@ -21,6 +21,17 @@ it('moves PaO2 63% of the way to its target in 30 s', () => {
   expect((simulation.getTargetVitals().pao2 - getReadouts(simulation).pao2) / initialGap).toBeCloseTo(Math.exp(-1));
 });
 
+it('moves EtCO2 63% of the way to its target in 30 s after a change of shunt', () => {
+  const simulation = loadPatient('healthy-passive');
+  const initialEtco2 = getReadouts(simulation).etco2;
+
+  simulation.startComplication('endobronchialIntubation');
+  simulation.advanceSeconds(31);
+
+  const totalChange = simulation.getTargetVitals().etco2 - initialEtco2;
+  expect((getReadouts(simulation).etco2 - initialEtco2) / totalChange).toBeCloseTo(1 - Math.exp(-1), 1);
+});
+
 it('limits the rise of PaCO2 to 1 mmHg a second', () => {
   const simulation = loadPatient('healthy-passive');
   simulation.applySettings({ tidalVolumeMl: 50 });

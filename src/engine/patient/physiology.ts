@@ -31,29 +31,33 @@ export type Vitals = {
 
 export type PhysiologyInput = GasExchangeInput & { meanThoracicPressureCmH2O: number };
 
-type PhysiologyState = Pick<Vitals, 'paco2' | 'pao2' | 'meanBp' | 'hr'>;
+type PhysiologyState = Pick<Vitals, 'paco2' | 'pao2' | 'meanBp' | 'hr'> & { shuntFraction: number };
 
 /** Blood gases and circulation: first-order responses towards targets that ventilation sets. */
 export class Physiology {
   readonly current: PhysiologyState;
 
   private target: PhysiologyState;
-  private shuntFraction: number;
   private sensedCo2Fraction = 1;
 
   constructor(private readonly patient: PatientProfile) {
-    this.current = { paco2: patient.restingPaco2MmHg ?? 40, pao2: 95, meanBp: patient.baseMap, hr: patient.baseHr };
+    this.current = {
+      paco2: patient.restingPaco2MmHg ?? 40,
+      pao2: 95,
+      meanBp: patient.baseMap,
+      hr: patient.baseHr,
+      shuntFraction: patient.shuntFraction,
+    };
     this.target = { ...this.current };
-    this.shuntFraction = patient.shuntFraction;
   }
 
   updateTargets(condition: PatientCondition, input: PhysiologyInput): void {
     const gases = computeGasTargets(this.patient, condition, input);
-    this.shuntFraction = gases.shuntFraction;
     this.sensedCo2Fraction = condition.sensedCo2Fraction;
     this.target = {
       paco2: gases.paco2MmHg,
       pao2: gases.pao2MmHg,
+      shuntFraction: gases.shuntFraction,
       meanBp: computeTargetMeanBp(this.patient, condition, input.meanThoracicPressureCmH2O),
       hr: this.computeReflexHeartRate(this.current),
     };
@@ -65,6 +69,7 @@ export class Physiology {
     const circulationGain = 1 - computeDecayFactor(elapsedS, CIRCULATION_TIME_CONSTANT_S);
     current.paco2 += Math.min((target.paco2 - current.paco2) * gasGain, MAX_PACO2_RISE_MMHG_PER_S * elapsedS);
     current.pao2 += (target.pao2 - current.pao2) * gasGain;
+    current.shuntFraction += (target.shuntFraction - current.shuntFraction) * gasGain;
     current.meanBp += (target.meanBp - current.meanBp) * circulationGain;
     current.hr += (target.hr - current.hr) * circulationGain;
   }
@@ -81,8 +86,8 @@ export class Physiology {
     return computeTargetHeartRate(this.patient, 100 * computeOxygenSaturation(pao2), meanBp);
   }
 
-  private deriveVitals({ paco2, pao2, meanBp, hr }: PhysiologyState): Vitals {
-    const etco2 = this.sensedCo2Fraction * computeEndTidalCo2(paco2, this.shuntFraction);
+  private deriveVitals({ paco2, pao2, meanBp, hr, shuntFraction }: PhysiologyState): Vitals {
+    const etco2 = this.sensedCo2Fraction * computeEndTidalCo2(paco2, shuntFraction);
     const spo2 = 100 * computeOxygenSaturation(pao2);
     const hco3 = computeBicarbonate(this.patient, paco2);
     const { sys, dia } = computeBloodPressure(meanBp);
