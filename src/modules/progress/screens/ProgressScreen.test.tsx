@@ -105,6 +105,17 @@ it.each([
   expect(await store.listAttempts()).toEqual(expectedAttempts);
 });
 
+it('removes a pending Undo when all progress is cleared', async () => {
+  await renderProgress(ATTEMPT, createAttempt({ id: 'orphan', tutorialId: 'removed' }));
+  await pressText(TUTORIAL.title);
+  fireEvent.press(await screen.findByLabelText('Delete attempt'));
+  await screen.findByText('Undo');
+
+  await answerClearDialog('Clear all');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 it('reports a failed clear and keeps the history', async () => {
   const { store } = await renderProgress(ATTEMPT);
   store.failNext('storageFull');
