@@ -29,6 +29,7 @@ export type SimState = Readonly<{
   breathPhase: BreathPhase;
   currentBreathKind: BreathKind;
   currentBreathStartTick: number;
+  isDisconnected: boolean;
   /** PSV is delivering backup breaths after apnoea. */
   isBackupActive: boolean;
   /** PRVC is at its pressure ceiling and falls short of the target volume. */
@@ -62,6 +63,7 @@ export class Simulation {
   getState(): SimState {
     const { scenario, readouts, alarms, breathing, complications, history } = this.model;
     const { ventilator, meter, hold } = breathing;
+    const { isDisconnected } = this.model.condition;
     return {
       tick: this.tick,
       scenario,
@@ -71,8 +73,9 @@ export class Simulation {
       breathPhase: ventilator.phase,
       currentBreathKind: meter.kind,
       currentBreathStartTick: meter.startTick,
-      isBackupActive: ventilator.isBackupActive && !this.model.condition.isDisconnected,
-      isPressureLimited: ventilator.isPressureLimited && !this.model.condition.isDisconnected,
+      isDisconnected,
+      isBackupActive: ventilator.isBackupActive && !isDisconnected,
+      isPressureLimited: ventilator.isPressureLimited && !isDisconnected,
       holdStatus: hold.status,
       holdResults: hold.results,
       untreatedComplication: complications.untreatedType,

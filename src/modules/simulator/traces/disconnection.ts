@@ -1,9 +1,9 @@
 import { getTreatment, type SimState } from '@/engine';
 
 /** Whether the circuit is open, or was reconnected during the current breath. Such a breath has no meaningful loop. */
-export function isCurrentBreathInterrupted({ activeAlarms, events, currentBreathStartTick }: SimState): boolean {
+export function isCurrentBreathInterrupted({ isDisconnected, events, currentBreathStartTick }: SimState): boolean {
   return (
-    activeAlarms.some(({ type }) => type === 'disconnect') ||
+    isDisconnected ||
     events.some(
       (event) =>
         event.tick > currentBreathStartTick &&

@@ -28,9 +28,7 @@ export function HoldPage({ kind }: { kind: HoldKind }): ReactElement {
   const status = useSessionState(({ snapshot }) => snapshot.holdStatus);
   const storedResult = useSessionState(({ snapshot }) => snapshot.holdResults[kind]);
   const isRunning = useSessionState((state) => state.isRunning);
-  const isCircuitOpen = useSessionState(({ snapshot }) =>
-    snapshot.activeAlarms.some(({ type }) => type === 'disconnect'),
-  );
+  const isCircuitOpen = useSessionState(({ snapshot }) => snapshot.isDisconnected);
   const stage = status?.kind === kind ? status.stage : null;
   const result = stage === null ? storedResult : null;
   // The warning takes the subtitle's line, so the age moves beside the title.
