@@ -1,4 +1,5 @@
 import { clamp } from '@/engine';
+import { estimateTextWidth } from '@/shared/charts/label-scale';
 import { createRule } from '@/shared/charts/plot';
 import { computeDistance } from '@/shared/charts/points';
 import { mergeScenes, type Label, type Point, type Rect, type Scene } from '@/shared/charts/scene';
@@ -104,10 +105,7 @@ function samplePolyline(points: readonly Point[]): Point[] {
 }
 
 function estimateLabelRect({ x, y, align, spans }: Label): Rect {
-  const width = spans.reduce(
-    (sum, { text, variant }) => sum + text.length * textStyles[variant].fontSize * CHARACTER_WIDTH_EM,
-    0,
-  );
+  const width = estimateTextWidth(spans, CHARACTER_WIDTH_EM);
   const height = Math.max(...spans.map(({ variant }) => textStyles[variant].fontSize));
   const centerX = { left: x + width / 2, center: x, right: x - width / 2 }[align];
   return createCenteredRect({ x: centerX, y }, width, height);

@@ -131,7 +131,7 @@ function buildLoopChart(
     buildThumbnailShapes: (rect) => {
       const xScale = computeExtent(...loop.series.map(({ xValues }) => xValues));
       const yScale = computeExtent(...loop.series.map(({ yValues }) => yValues));
-      return buildLoopShapes([loop], { shapes: [], labels: [], plots: [{ ...rect, xScale, yScale }] });
+      return buildLoopShapes([loop], { shapes: [], plots: [{ ...rect, xScale, yScale }] });
     },
   };
 }

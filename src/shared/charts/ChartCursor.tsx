@@ -1,7 +1,7 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { clamp } from '@/engine';
 import { panelColors } from '@/shared/theme';
@@ -9,11 +9,11 @@ import { createAdjustableProps } from '@/shared/ui/adjustable-props';
 
 import { ChartLabels } from './ChartLabels';
 import type { Lane, Series } from './lane';
-import { buildReadingLabels, describeReadings } from './legend';
+import { buildColumnReadings, buildTitleRowReadings, describeReadings } from './legend';
 import { projectY, type Plot } from './plot';
 import { PointMarker } from './PointMarker';
 import { useCursorGesture } from './use-cursor-gesture';
-import type { WaveformLayout } from './waveform-layout';
+import type { ReadingsPosition, WaveformLayout } from './waveform-layout';
 
 export type Cursor = {
   /** A sample index of the time axis. */
@@ -23,14 +23,18 @@ export type Cursor = {
   step: number;
   /** The time at `index`, which screen readers announce before the readings. */
   timeText: string;
+  readingsPosition: ReadingsPosition;
 };
 
 type LaidOutLanes = { lanes: readonly Lane[]; layout: WaveformLayout };
 
+const READING_BUILDERS = { titleRow: buildTitleRowReadings, column: buildColumnReadings };
+
 const LINE_WIDTH = 1.5;
 const LINE_OVERHANG = 2;
 
-export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: Cursor & LaidOutLanes): ReactElement {
+export function ChartCursor(props: Cursor & LaidOutLanes): ReactElement {
+  const { index, onChange, step, timeText, readingsPosition, lanes, layout } = props;
   const { x: plotLeft, width, xScale } = layout.plots[0]!;
   const sampleSpacing = width / xScale.max;
   const lastIndex = Math.max(1, ...lanes.flatMap(({ series }) => series.map(({ values }) => values.length))) - 1;
@@ -50,7 +54,10 @@ export function ChartCursor({ index, onChange, step, timeText, lanes, layout }: 
         aria-valuetext={`${timeText}: ${describeReadings(lanes, index)}`}
         style={StyleSheet.absoluteFill}
       >
-        <ChartLabels labels={buildReadingLabels(lanes, layout, index)} />
+        <ChartLabels
+          labels={READING_BUILDERS[readingsPosition](lanes, layout, index)}
+          maxFontScale={layout.labelScale}
+        />
         <Animated.View testID="cursor-line" style={[styles.cursor, cursorStyle]}>
           <CursorLines lanes={lanes} layout={layout} displayedIndex={displayedIndex} />
         </Animated.View>
@@ -73,9 +80,13 @@ function CursorLines({ lanes, layout, displayedIndex }: LaidOutLanes & AtCursor)
 }
 
 function TraceMarker({ series, plot, displayedIndex }: { series: Series; plot: Plot } & AtCursor): ReactElement {
-  const positions = Array.from(series.values, (value) => projectY(plot, value));
+  // A typed array reaches the UI thread in one copy. A plain array costs a native call for each element.
+  const positions = useSharedValue(new Float32Array(0));
+  useLayoutEffect(() => {
+    positions.set(new Float32Array(series.values).map((value) => projectY(plot, value)));
+  }, [positions, series, plot]);
   const style = useAnimatedStyle(() => {
-    const y = positions[displayedIndex.get()] ?? NaN;
+    const y = positions.get()[displayedIndex.get()] ?? NaN;
     const isInGap = Number.isNaN(y);
     return { opacity: isInGap ? 0 : 1, transform: [{ translateY: isInGap ? 0 : y }] };
   });

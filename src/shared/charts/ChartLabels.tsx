@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { fontScaleLimits } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
 
 import type { Label } from './scene';
@@ -16,22 +15,21 @@ const BOX_STYLES: Record<Label['align'], (x: number) => ViewStyle> = {
   right: (x) => ({ left: 0, width: x, alignItems: 'flex-end' }),
 };
 
+type ChartLabelsProps = { labels: readonly Label[]; maxFontScale: number };
+
 /** Hidden from screen readers, which get the chart's summary. */
-export function ChartLabels({ labels }: { labels: readonly Label[] }): ReactElement {
+export function ChartLabels({ labels, maxFontScale }: ChartLabelsProps): ReactElement {
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map((label, labelIndex) => (
-        <ChartLabel key={labelIndex} {...label} />
+        <ChartLabel key={labelIndex} {...label} maxFontScale={maxFontScale} />
       ))}
     </View>
   );
 }
 
-function ChartLabel({ x, y, align, spans }: Label): ReactElement {
+function ChartLabel({ x, y, align, spans, maxFontScale }: Label & { maxFontScale: number }): ReactElement {
   const variant = spans.at(-1)?.variant;
-  // Ticks are spaced for unscaled text: any larger, and "20" runs into "40 cmH₂O" below a loop.
-  const isTick = variant === 'axis' && align !== 'left';
-  const maxFontScale = isTick ? 1 : fontScaleLimits.dense;
 
   return (
     <View style={[styles.box, BOX_STYLES[align](x), { top: y - BOX_HEIGHT / 2 }]}>

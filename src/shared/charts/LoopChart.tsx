@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { panelColors } from '@/shared/theme';
 
@@ -25,12 +26,13 @@ export function LoopChart(props: LoopChartProps): ReactElement {
 }
 
 function SizedLoopChart({ loops, summary, markedIndex, size }: LoopChartProps & { size: Size }): ReactElement {
-  const { shapes, labels, plots } = buildLoopScene(loops, size);
+  const { fontScale } = useWindowDimensions();
+  const { shapes, labels, plots, labelScale } = buildLoopScene(loops, size, fontScale);
 
   return (
     <>
       <ShapeCanvas shapes={shapes} />
-      <ChartLabels labels={labels} />
+      <ChartLabels labels={labels} maxFontScale={labelScale} />
       <ChartSummary summary={summary} />
       {markedIndex !== undefined && <MarkedPoints loops={loops} plots={plots} index={markedIndex} />}
     </>

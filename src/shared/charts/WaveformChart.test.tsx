@@ -7,7 +7,8 @@ import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithProviders } from '@test/render';
 
 import { createChannelLane, createReferenceSeries } from './channels';
-import { PLOT_RIGHT_MARGIN, VALUE_AXIS_WIDTH } from './plot';
+import { VALUE_AXIS_WIDTH } from './plot';
+import { CURSOR_RIGHT_MARGIN } from './waveform-layout';
 import { WaveformChart } from './WaveformChart';
 
 const SAMPLE_SPACING = 50;
@@ -20,7 +21,7 @@ function ChartWithCursor() {
       lanes={LANES}
       timeAxis={{ startS: 0, endS: 4, samplesPerSecond: 1 }}
       summary="Pressure rises"
-      cursor={{ index, onChange: setIndex, step: 2, timeText: `${index} s` }}
+      cursor={{ index, onChange: setIndex, step: 2, timeText: `${index} s`, readingsPosition: 'titleRow' }}
     />
   );
 }
@@ -40,7 +41,7 @@ function expectCursorText(text) {
 
 beforeEach(async () => {
   await renderWithProviders(<ChartWithCursor />);
-  layOutCharts({ width: VALUE_AXIS_WIDTH + 4 * SAMPLE_SPACING + PLOT_RIGHT_MARGIN, height: 150 });
+  layOutCharts({ width: VALUE_AXIS_WIDTH + 4 * SAMPLE_SPACING + CURSOR_RIGHT_MARGIN, height: 150 });
 });
 
 it('has a text summary', () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ChartCursor, type Cursor } from './ChartCursor';
 import { ChartLabels } from './ChartLabels';
@@ -27,16 +28,21 @@ export function WaveformChart(props: WaveformChartProps): ReactElement {
 
 function SizedWaveformChart(props: WaveformChartProps & { size: Size }): ReactElement {
   const { lanes, timeAxis, summary, cursor, size } = props;
-  const layout = layOutWaveforms(lanes, timeAxis, size);
+  const { fontScale } = useWindowDimensions();
+  const layout = layOutWaveforms(lanes, timeAxis, size, { fontScale, readingsPosition: cursor?.readingsPosition });
   const shapes = buildWaveformShapes(lanes, layout);
   const legendLabels = buildLegendLabels(lanes, layout);
 
   return (
     <>
       <ShapeCanvas shapes={shapes} />
-      <ChartLabels labels={layout.labels} />
+      <ChartLabels labels={layout.labels} maxFontScale={layout.labelScale} />
       <ChartSummary summary={summary} />
-      {cursor ? <ChartCursor {...cursor} lanes={lanes} layout={layout} /> : <ChartLabels labels={legendLabels} />}
+      {cursor ? (
+        <ChartCursor {...cursor} lanes={lanes} layout={layout} />
+      ) : (
+        <ChartLabels labels={legendLabels} maxFontScale={layout.labelScale} />
+      )}
     </>
   );
 }

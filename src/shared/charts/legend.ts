@@ -1,4 +1,5 @@
 import { appendUnit, formatNumber } from '@/shared/format';
+import type { TextVariant } from '@/shared/theme';
 
 import type { Lane, Series, SeriesStyle } from './lane';
 import type { Label, TextSpan } from './scene';
@@ -8,28 +9,46 @@ const SERIES_GLYPHS: Record<SeriesStyle['variant'], string> = { filled: '—', l
 
 const EN_SPACE = '\u2002';
 
+const COLUMN_LINE_SPACING = 15;
+
 export function createLegendSpan({ name, color, variant }: SeriesStyle): TextSpan {
   return { text: `${EN_SPACE} ${SERIES_GLYPHS[variant]} ${name}`, color, variant: 'axis' };
 }
 
+export function createLegendSpans({ series }: Lane<SeriesStyle>): TextSpan[] {
+  return series.filter(({ name }) => name !== undefined).map(createLegendSpan);
+}
+
+export function createReadingSpans({ name, color }: SeriesStyle, valueText: string, variant: TextVariant): TextSpan[] {
+  return [
+    { text: name === undefined ? EN_SPACE : `${EN_SPACE}${name} `, color, variant: 'axis' },
+    { text: valueText, color, variant },
+  ];
+}
+
 /** The key to each lane's named series. */
 export function buildLegendLabels(lanes: readonly Lane<SeriesStyle>[], layout: WaveformLayout): Label[] {
-  return alignWithTitles(lanes, layout, (lane) =>
-    lane.series.filter(({ name }) => name !== undefined).map(createLegendSpan),
-  );
+  return alignWithTitles(lanes, layout, createLegendSpans);
 }
 
 /** Each series' value at the sample `index`. It replaces the legend, so it carries the names too. */
-export function buildReadingLabels(lanes: readonly Lane[], layout: WaveformLayout, index: number): Label[] {
+export function buildTitleRowReadings(lanes: readonly Lane[], layout: WaveformLayout, index: number): Label[] {
   return alignWithTitles(lanes, layout, ({ series, precision }) =>
-    series.flatMap((oneSeries): TextSpan[] => {
-      const { name, color } = oneSeries;
-      return [
-        { text: name === undefined ? EN_SPACE : `${EN_SPACE}${name} `, color, variant: 'axis' },
-        { text: formatReading(oneSeries, index, precision), color, variant: layout.titleVariant },
-      ];
-    }),
+    series.flatMap((each) => createReadingSpans(each, formatReading(each, index, precision), layout.titleVariant)),
   );
+}
+
+/** Each series' name and its value at the sample `index`, on a line of its own beside its plot. */
+export function buildColumnReadings(lanes: readonly Lane[], layout: WaveformLayout, index: number): Label[] {
+  return lanes.flatMap(({ title, series, precision }, laneIndex) => {
+    const { y, height } = layout.plots[laneIndex]!;
+    return series.map((each, lineIndex): Label => ({
+      x: layout.labelsRight,
+      y: y + height / 2 + (lineIndex - (series.length - 1) / 2) * COLUMN_LINE_SPACING * layout.labelScale,
+      align: 'right',
+      spans: createReadingSpans({ name: title, ...each }, formatReading(each, index, precision), 'valueSmall'),
+    }));
+  });
 }
 
 /** The readings at the sample `index` as a sentence for screen readers. */
@@ -51,12 +70,12 @@ function formatReading({ values }: Series, index: number, precision: number): st
 
 function alignWithTitles<AnyLane>(
   lanes: readonly AnyLane[],
-  { plots, titleOffset }: WaveformLayout,
+  { plots, titleOffset, labelsRight }: WaveformLayout,
   buildSpans: (lane: AnyLane) => TextSpan[],
 ): Label[] {
   return lanes.flatMap((lane, laneIndex): Label[] => {
-    const { x, y, width } = plots[laneIndex]!;
+    const y = plots[laneIndex]!.y - titleOffset;
     const spans = buildSpans(lane);
-    return spans.length > 0 ? [{ x: x + width, y: y - titleOffset, align: 'right', spans }] : [];
+    return spans.length > 0 ? [{ x: labelsRight, y, align: 'right', spans }] : [];
   });
 }

@@ -17,13 +17,13 @@ export type Loop = LoopAxes & { series: readonly LoopSeries[] };
 const ARROW_LENGTH = 8;
 const ARROW_HALF_WIDTH = 3.5;
 
-export function buildLoopScene(loops: readonly Loop[], size: Size): LoopLayout {
-  const layout = layOutLoops(loops, size);
+export function buildLoopScene(loops: readonly Loop[], size: Size, fontScale = 1): LoopLayout {
+  const layout = layOutLoops(loops, size, fontScale);
   return { ...layout, shapes: buildLoopShapes(loops, layout) };
 }
 
 /** The grid of `layout` with the series of `loops` above it. */
-export function buildLoopShapes(loops: readonly Loop[], layout: LoopLayout): Shape[] {
+export function buildLoopShapes(loops: readonly Loop[], layout: Pick<LoopLayout, 'shapes' | 'plots'>): Shape[] {
   return [
     ...layout.shapes,
     ...loops.flatMap((loop, loopIndex) =>

@@ -24,15 +24,16 @@ export function countAxisSamples({ startS, endS, samplesPerSecond }: TimeAxis): 
 }
 
 /** A tick for each second, or each minute of a long axis, beneath `rect`. */
-export function buildTimeAxis({ startS, endS }: TimeAxis, rect: Rect): Scene {
+export function buildTimeAxis({ startS, endS }: TimeAxis, rect: Rect, labelScale: number): Scene {
   const unit = endS - startS > MINUTE_AXIS_THRESHOLD_S ? MINUTES : SECONDS;
   const start = startS / unit.durationS;
   const end = endS / unit.durationS;
   const tickSpacing = rect.width / (end - start);
+  const minLabelSpacing = MIN_LABEL_SPACING * labelScale;
   const ticksPerLabel =
-    TICKS_PER_LABEL_OPTIONS.find((count) => count * tickSpacing >= MIN_LABEL_SPACING) ?? MAX_TICKS_PER_LABEL;
+    TICKS_PER_LABEL_OPTIONS.find((count) => count * tickSpacing >= minLabelSpacing) ?? MAX_TICKS_PER_LABEL;
   const tickTop = rect.y + rect.height + TICK_OFFSET;
-  const y = rect.y + rect.height + LABEL_OFFSET;
+  const y = rect.y + rect.height + LABEL_OFFSET * labelScale;
 
   const scene: Scene = { shapes: [], labels: [] };
   for (let time = Math.ceil(start); time <= end; time += 1) {
@@ -41,7 +42,7 @@ export function buildTimeAxis({ startS, endS }: TimeAxis, rect: Rect): Scene {
     if (time % ticksPerLabel !== 0) continue;
     const text = formatTickValue(time);
     const isLast = time + ticksPerLabel > end;
-    const isAtEdge = (end - time) * tickSpacing < MIN_LABEL_SPACING / 4;
+    const isAtEdge = (end - time) * tickSpacing < minLabelSpacing / 4;
     scene.labels.push(
       createAxisLabel(
         isLast ? `${text} ${unit.symbol}` : text,

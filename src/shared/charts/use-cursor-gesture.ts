@@ -15,7 +15,7 @@ type CursorGestureOptions = {
 const DRAG_DISTANCE = 5;
 const SCROLL_DISTANCE = 10;
 
-/** The margin in which a drag belongs to the system's back swipe. */
+/** The margin on each side in which a drag belongs to the system's back swipe. */
 const BACK_SWIPE_WIDTH = 24;
 
 /** `displayedIndex` follows the finger on the UI thread, and `index` at other times. */
@@ -41,7 +41,7 @@ export function useCursorGesture({ index, lastIndex, plotLeft, sampleSpacing, on
 
   const pan = Gesture.Pan()
     .withTestId('cursor-pan')
-    .hitSlop({ left: -BACK_SWIPE_WIDTH })
+    .hitSlop({ horizontal: -BACK_SWIPE_WIDTH })
     .activeOffsetX([-DRAG_DISTANCE, DRAG_DISTANCE])
     .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
     .onStart((event) => {

@@ -1,73 +1,111 @@
-import { panelColors, type TextVariant } from '@/shared/theme';
+import { formatNumber } from '@/shared/format';
 
+import { estimateTextWidth, limitLabelScale } from './label-scale';
 import type { Lane, SeriesStyle } from './lane';
-import { createMarkKeySpans, MARK_ROW_HEIGHT } from './marks';
-import { buildValueAxis, PLOT_RIGHT_MARGIN, VALUE_AXIS_WIDTH, type Plot } from './plot';
-import { mergeScenes, type Scene, type Size, type TextSpan } from './scene';
+import { chooseTitleStyle, createTitleSpans, type TitleStyle } from './lane-titles';
+import { createLegendSpans, createReadingSpans } from './legend';
+import { MARK_ROW_HEIGHT } from './marks';
+import { buildBandAxis, buildValueAxis, computeValueAxisWidth, PLOT_RIGHT_MARGIN, type Plot } from './plot';
+import { mergeScenes, type Scene, type Size } from './scene';
 import { buildTimeAxis, countAxisSamples, TIME_AXIS_HEIGHT, type TimeAxis } from './time-axis';
 
-type TitleStyle = {
-  titleRowHeight: number;
-  /** From the centre of a title to the top of its plot. */
-  titleOffset: number;
-  titleVariant: TextVariant;
-  unitVariant: TextVariant;
-};
+type Lanes = readonly Lane<SeriesStyle>[];
+
+/** Where a chart with a cursor shows its values. A column names each series, so a short lane needs no title row. */
+export type ReadingsPosition = 'titleRow' | 'column';
+
+type LayoutOptions = { fontScale?: number; readingsPosition?: ReadingsPosition };
 
 /** Titles, grid and axes, with one plot a lane. A plot's x values are sample indexes. */
-export type WaveformLayout = Scene & TitleStyle & { plots: Plot[] };
+export type WaveformLayout = Scene &
+  TitleStyle & {
+    plots: Plot[];
+    /** The font scale for which the labels are spaced. */
+    labelScale: number;
+    /** The right edge of the legend and the readings. */
+    labelsRight: number;
+  };
 
-const REGULAR_TITLE: TitleStyle = {
-  titleRowHeight: 20,
-  titleOffset: 9,
-  titleVariant: 'captionStrong',
-  unitVariant: 'caption',
-};
+/** With the screen's padding, keeps every sample outside Android's back gesture zone, which is up to 40 dp wide. */
+export const CURSOR_RIGHT_MARGIN = 32;
 
-const COMPACT_TITLE: TitleStyle = { titleRowHeight: 14, titleOffset: 7, titleVariant: 'axis', unitVariant: 'axis' };
+/** Fits "EtCO₂ 100" and the cursor's marker. */
+const READINGS_COLUMN_WIDTH = 70;
 
-const MIN_REGULAR_LANE_HEIGHT = 58;
+/** At a label scale of 1. */
+const MIN_TITLED_LANE_HEIGHT = 36;
+const MIN_UNTITLED_LANE_HEIGHT = 26;
+
+const UNTITLED_LANE_GAP = 5;
 
 const MIN_PLOT_SIZE = 1;
 
 /** Stacks `lanes` with plots of equal height. */
-export function layOutWaveforms(lanes: readonly Lane<SeriesStyle>[], timeAxis: TimeAxis, size: Size): WaveformLayout {
-  const markRowsHeight = lanes.reduce((sum, lane) => sum + getMarkRowHeight(lane), 0);
-  const bottomMargin = timeAxis.isHidden ? MARK_ROW_HEIGHT : TIME_AXIS_HEIGHT;
-  const laneHeight = (size.height - markRowsHeight - bottomMargin) / lanes.length;
-  const titleStyle = laneHeight >= MIN_REGULAR_LANE_HEIGHT ? REGULAR_TITLE : COMPACT_TITLE;
-  const width = Math.max(MIN_PLOT_SIZE, size.width - VALUE_AXIS_WIDTH - PLOT_RIGHT_MARGIN);
-  const height = Math.max(MIN_PLOT_SIZE, laneHeight - titleStyle.titleRowHeight);
+export function layOutWaveforms(
+  lanes: Lanes,
+  timeAxis: TimeAxis,
+  size: Size,
+  { fontScale = 1, readingsPosition }: LayoutOptions = {},
+): WaveformLayout {
+  const hasColumn = readingsPosition === 'column';
+  const x = computeValueAxisWidth(fontScale);
+  const labelsRight = size.width - PLOT_RIGHT_MARGIN;
+  const unscaledLaneHeight = computeLaneHeight(lanes, timeAxis, size, 1);
+  const labelScale = limitLabelScale(
+    fontScale,
+    unscaledLaneHeight / (hasColumn ? MIN_UNTITLED_LANE_HEIGHT : MIN_TITLED_LANE_HEIGHT),
+    (labelsRight - x) / estimateTitleRowWidth(lanes, chooseTitleStyle(unscaledLaneHeight, 1), readingsPosition),
+  );
+  const laneHeight = computeLaneHeight(lanes, timeAxis, size, labelScale);
+  const titleStyle = chooseTitleStyle(laneHeight, labelScale);
+  const hasTitles = !hasColumn || laneHeight >= MIN_TITLED_LANE_HEIGHT * labelScale;
+  const topMargin = hasTitles ? titleStyle.titleRowHeight : UNTITLED_LANE_GAP;
+  const width = Math.max(MIN_PLOT_SIZE, size.width - x - computeRightMargin(labelScale, readingsPosition));
+  const height = Math.max(MIN_PLOT_SIZE, laneHeight - topMargin);
   const xScale = { min: 0, max: countAxisSamples(timeAxis) };
 
   const plots: Plot[] = [];
   const scenes: Scene[] = [];
   let top = 0;
   for (const [laneIndex, lane] of lanes.entries()) {
-    const plot = { x: VALUE_AXIS_WIDTH, y: top + titleStyle.titleRowHeight, width, height, xScale, yScale: lane.scale };
+    const plot = { x, y: top + topMargin, width, height, xScale, yScale: lane.scale };
     plots.push(plot);
-    const spans = [...createTitleSpans(lane, titleStyle), ...createMarkLegendSpans(lanes, laneIndex)];
-    scenes.push({ shapes: [], labels: [{ x: plot.x, y: plot.y - titleStyle.titleOffset, align: 'left', spans }] });
-    if (!lane.isValueAxisHidden) scenes.push(buildValueAxis(plot));
+    if (hasTitles) {
+      const spans = createTitleSpans(lanes, laneIndex, titleStyle);
+      scenes.push({ shapes: [], labels: [{ x, y: plot.y - titleStyle.titleOffset, align: 'left', spans }] });
+    }
+    if (!lane.isValueAxisHidden) scenes.push((hasTitles ? buildValueAxis : buildBandAxis)(plot, labelScale));
     top += laneHeight + getMarkRowHeight(lane);
   }
-  if (!timeAxis.isHidden) scenes.push(buildTimeAxis(timeAxis, { x: VALUE_AXIS_WIDTH, y: 0, width, height: top }));
-  return { ...mergeScenes(scenes), ...titleStyle, plots };
+  if (!timeAxis.isHidden) scenes.push(buildTimeAxis(timeAxis, { x, y: 0, width, height: top }, labelScale));
+  return { ...mergeScenes(scenes), ...titleStyle, plots, labelScale, labelsRight };
 }
 
-export function getMarkRowHeight({ markSets = [] }: Lane<SeriesStyle>): number {
+function getMarkRowHeight({ markSets = [] }: Lane<SeriesStyle>): number {
   return markSets.length > 0 ? MARK_ROW_HEIGHT : 0;
 }
 
-function createTitleSpans({ title, unit, color }: Lane<SeriesStyle>, style: TitleStyle): TextSpan[] {
-  return [
-    { text: title, color, variant: style.titleVariant },
-    { text: ` ${unit} `, color: panelColors.label, variant: style.unitVariant },
-  ];
+function computeLaneHeight(lanes: Lanes, timeAxis: TimeAxis, size: Size, labelScale: number): number {
+  const markRowsHeight = lanes.reduce((sum, lane) => sum + getMarkRowHeight(lane), 0);
+  const bottomMargin = timeAxis.isHidden ? MARK_ROW_HEIGHT : TIME_AXIS_HEIGHT * labelScale;
+  return (size.height - markRowsHeight - bottomMargin) / lanes.length;
 }
 
-/** The key to a lane's marks follows the title just beneath them, or for the last lane its own title. */
-function createMarkLegendSpans(lanes: readonly Lane<SeriesStyle>[], laneIndex: number): TextSpan[] {
-  const markedLanes = [lanes[laneIndex - 1], laneIndex === lanes.length - 1 ? lanes[laneIndex] : undefined];
-  return markedLanes.flatMap((lane) => lane?.markSets ?? []).flatMap(createMarkKeySpans);
+function computeRightMargin(labelScale: number, readingsPosition?: ReadingsPosition): number {
+  if (readingsPosition === 'column') return PLOT_RIGHT_MARGIN + READINGS_COLUMN_WIDTH * labelScale;
+  return readingsPosition === 'titleRow' ? CURSOR_RIGHT_MARGIN : PLOT_RIGHT_MARGIN;
+}
+
+/** The widest title together with the legend or the longest readings that share its row. */
+function estimateTitleRowWidth(lanes: Lanes, style: TitleStyle, readingsPosition?: ReadingsPosition): number {
+  const widths = lanes.map((lane, laneIndex) => {
+    const spans = createTitleSpans(lanes, laneIndex, style);
+    if (readingsPosition === undefined) spans.push(...createLegendSpans(lane));
+    if (readingsPosition === 'titleRow') {
+      const longestText = formatNumber(-lane.scale.max, lane.precision);
+      spans.push(...lane.series.flatMap((series) => createReadingSpans(series, longestText, style.titleVariant)));
+    }
+    return estimateTextWidth(spans);
+  });
+  return Math.max(...widths);
 }

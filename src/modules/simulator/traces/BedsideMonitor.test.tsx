@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { alarmColors } from '@/shared/theme';
+import { alarmColors, MIN_TOUCH_TARGET } from '@/shared/theme';
 import { createSession } from '@test/create-session';
 import { layOutCharts } from '@test/lay-out-charts';
 import { renderWithSession } from '@test/render-session';
@@ -23,6 +23,21 @@ it.each([
 
   expect(screen.getAllByRole('button')).toHaveLength(8);
   expect(screen.getByText('112/67')).toBeOnTheScreen();
+});
+
+it('keeps a whole touch target for a vital sign in the shortest panel', async () => {
+  await renderMonitor({}, { width: 344, height: 110 });
+
+  expect(screen.getByRole('button', { name: /^BP/ })).toHaveStyle({ minHeight: MIN_TOUCH_TARGET });
+});
+
+it('leaves a short frozen panel to the traces and the Loops button', async () => {
+  const session = createSession();
+  session.setFrozen(true);
+
+  await renderMonitor({ session }, { width: 344, height: 260 });
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Show loops');
 });
 
 it('highlights a number in alarm', async () => {

@@ -21,6 +21,8 @@ const MIN_COMPACT_HEIGHT = 190;
 
 const MIN_HEIGHT_WITH_STRIP = 236;
 
+const MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS = 300;
+
 const MIN_REGULAR_HEIGHT = 380;
 
 const MIN_LARGE_SIZE: Size = { width: 560, height: 520 };
@@ -31,18 +33,23 @@ const TALL_ASPECT_RATIO = 1.7;
 /** Fills its parent. */
 export function BedsideMonitor(): ReactElement {
   const isFrozen = useSessionState((state) => state.isFrozen);
-  if (!isFrozen) return <MeasuredView>{(size) => <LiveMonitor size={size} />}</MeasuredView>;
+  const Monitor = isFrozen ? FrozenMonitor : LiveMonitor;
 
+  // Freezing hides the settings and so changes the size. The key measures it before either monitor is laid out.
+  return <MeasuredView key={String(isFrozen)}>{(size) => <Monitor size={size} />}</MeasuredView>;
+}
+
+function FrozenMonitor({ size }: { size: Size }): ReactElement {
   return (
     <>
       <FrozenTraces kind="bedside" channels={FROZEN_CHANNELS} />
-      <VitalSigns variant="row" />
+      {size.height >= MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS && <VitalSigns variant="row" />}
     </>
   );
 }
 
 function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
-  if (height < MIN_COMPACT_HEIGHT) return { vitalSigns: 'denseColumn' };
+  if (height < MIN_COMPACT_HEIGHT) return { vitalSigns: 'grid' };
   if (height < MIN_HEIGHT_WITH_STRIP) return { vitalSigns: 'compactColumn' };
   if (height < MIN_REGULAR_HEIGHT) return { vitalSigns: 'compactColumn', strip: 'compact' };
   if (height > TALL_ASPECT_RATIO * width) return { vitalSigns: 'column', strip: 'tall' };

@@ -62,7 +62,13 @@ function TrendChart({ lanes, timeAxis, summary, events, lastTick }: TrendChartPr
         lanes={lanes}
         timeAxis={timeAxis}
         summary={summary}
-        cursor={{ index: cursorIndex, onChange: moveCursor, step: SCREEN_READER_STEP_S, timeText }}
+        cursor={{
+          index: cursorIndex,
+          onChange: moveCursor,
+          step: SCREEN_READER_STEP_S,
+          timeText,
+          readingsPosition: 'column',
+        }}
       />
       <EventSelector
         events={events}

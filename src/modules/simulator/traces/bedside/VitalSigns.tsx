@@ -9,12 +9,14 @@ import { Touchable } from '@/shared/ui/Touchable';
 import { useReadout, type ReadoutDisplay } from '../../components/use-readout';
 import { useSession } from '../../session/SessionProvider';
 
-/** The columns have one number beside each trace. */
-export type VitalSignsVariant = 'row' | 'denseColumn' | 'compactColumn' | 'column' | 'largeColumn';
+/** The columns have one number beside each trace. `grid` has two rows, for a height below four touch targets. */
+export type VitalSignsVariant = 'row' | 'grid' | 'compactColumn' | 'column' | 'largeColumn';
 
 type VariantStyle = {
   frame: ViewStyle;
   cell: ViewStyle;
+  /** Added to the cells of blood pressure and EtCO2. */
+  wideCell?: ViewStyle;
   valueVariant: TextVariant;
   pressureVariant: TextVariant;
   isUnitBelow: boolean;
@@ -40,11 +42,12 @@ const VARIANTS: Record<VitalSignsVariant, VariantStyle> = {
     pressureVariant: 'readout',
     isUnitBelow: false,
   },
-  denseColumn: {
-    frame: { ...COLUMN_FRAME, width: 94, gap: 0 },
-    cell: { ...COLUMN_CELL, flex: 1, minHeight: 0 },
-    valueVariant: 'valueSmall',
-    pressureVariant: 'valueSmall',
+  grid: {
+    frame: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', width: 144, marginLeft: -6 },
+    cell: { ...COLUMN_CELL, width: 54, paddingHorizontal: space.xs },
+    wideCell: { width: 82 },
+    valueVariant: 'readout',
+    pressureVariant: 'readoutSmall',
     isUnitBelow: false,
   },
   compactColumn: {
@@ -98,15 +101,16 @@ export function VitalSigns({ variant }: { variant: VitalSignsVariant }): ReactEl
 function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
   const session = useSession();
   const { label, text, unit, valueColor, backgroundColor, accessibilityLabel } = display;
-  const { cell, valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
+  const { cell, wideCell, valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
   const isPressure = metric === 'meanBp';
+  const isWide = isPressure || metric === 'etco2';
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
       accessibilityHint="Explains this number"
       onPress={() => session.setExplainedMetric(metric)}
-      style={[styles.cell, cell, { backgroundColor }]}
+      style={[styles.cell, cell, isWide && wideCell, { backgroundColor }]}
     >
       <FittedText variant="tabLabel" color={valueColor}>
         {isUnitBelow ? label : `${label} ${unit}`}

@@ -26,6 +26,7 @@ import { FrozenLoops } from './FrozenLoops';
 type FrozenTracesProps = { kind: ChartKind; channels: readonly LaneChannel[] };
 
 type FrozenChartsProps = {
+  kind: ChartKind;
   timeAxis: TimeAxis;
   lanes: readonly Lane[];
   pressureLane: Lane;
@@ -57,6 +58,7 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
         <FrozenCharts
           // The cursor's index has no meaning in a window of another length.
           key={durationS}
+          kind={kind}
           timeAxis={timeAxis}
           lanes={lanes}
           pressureLane={lanes[channels.indexOf('pressure')]!}
@@ -70,6 +72,7 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
 }
 
 function FrozenCharts({
+  kind,
   timeAxis,
   lanes,
   pressureLane,
@@ -85,6 +88,8 @@ function FrozenCharts({
   // A single lane has no second title row for the key to its marks.
   const visibleLanes = isSwitchedToLoops ? [{ ...pressureLane, markSets: [] }] : lanes;
   const areLoopsVisible = hasRoomForBoth || isSwitchedToLoops;
+  // The bedside view's five lanes need the selector's height.
+  const isSelectorVisible = areLoopsVisible || kind !== 'bedside';
   const timeText = `${formatNumber(timeAxis.startS + cursorIndex / TICKS_PER_SECOND, 2)} s`;
   const waveformsFlex = arrangement === 'beside' ? 1 : TIME_AXIS_FLEX + visibleLanes.length * LANE_FLEX;
 
@@ -107,12 +112,20 @@ function FrozenCharts({
               lanes={visibleLanes}
               timeAxis={timeAxis}
               summary={summary}
-              cursor={{ index: cursorIndex, onChange: setCursorIndex, step: SCREEN_READER_STEP_TICKS, timeText }}
+              cursor={{
+                index: cursorIndex,
+                onChange: setCursorIndex,
+                step: SCREEN_READER_STEP_TICKS,
+                timeText,
+                readingsPosition: 'titleRow',
+              }}
             />
           </View>
         )}
         <View style={areLoopsVisible && [styles.fill, arrangement === 'beside' && styles.sideColumn]}>
-          <BreathSelector breaths={breaths} cursorIndex={cursorIndex} onMoveCursor={setCursorIndex} />
+          {isSelectorVisible && (
+            <BreathSelector breaths={breaths} cursorIndex={cursorIndex} onMoveCursor={setCursorIndex} />
+          )}
           {areLoopsVisible && (
             <FrozenLoops breaths={breaths} breath={findBreathAt(breaths, cursorIndex)} cursorIndex={cursorIndex} />
           )}

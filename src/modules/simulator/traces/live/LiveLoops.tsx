@@ -1,5 +1,6 @@
 import { Points } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import {
@@ -36,7 +37,8 @@ function SizedLiveLoops({ size }: { size: Size }): ReactElement {
     BREATH_CHANNELS.map((channel) => fitLoopScale(state, channel, state.referenceLoop)),
   );
   const scales = mapBreathChannels((channel) => scaleList[BREATH_CHANNELS.indexOf(channel)]!);
-  const layout = layOutLoops(createBreathLoops([], scales), size);
+  const { fontScale } = useWindowDimensions();
+  const layout = layOutLoops(createBreathLoops([], scales), size, fontScale);
   const { picture, setShapes } = useShapePicture();
   const tails = useSharedValue<LoopTails>({ startTick: 0, pointsByLoop: [] });
 
@@ -63,7 +65,7 @@ function SizedLiveLoops({ size }: { size: Size }): ReactElement {
         <Points mode="polygon" points={flowTail} color={traceColors.flow} strokeWidth={TRACE_WIDTH} strokeCap="round" />
         <Points mode="points" points={heads} color={panelColors.text} strokeWidth={HEAD_DIAMETER} strokeCap="round" />
       </PictureCanvas>
-      <ChartLabels labels={layout.labels} />
+      <ChartLabels labels={layout.labels} maxFontScale={layout.labelScale} />
       <LiveSummary kind="loops" />
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { TICKS_PER_SECOND } from '@/engine';
 import { ChartLabels } from '@/shared/charts/ChartLabels';
@@ -27,7 +28,8 @@ export function SweepChart(props: SweepChartProps): ReactElement {
 function SizedSweepChart({ lanes, kind, hasTimeAxis = false, size }: SweepChartProps & { size: Size }): ReactElement {
   const endS = SWEEP_DURATIONS_S[usePrefs().sweepSpeed];
   const timeAxis = { startS: 0, endS, samplesPerSecond: TICKS_PER_SECOND, isHidden: !hasTimeAxis };
-  const layout = layOutSweep(lanes, timeAxis, size);
+  const { fontScale } = useWindowDimensions();
+  const layout = layOutSweep(lanes, timeAxis, size, fontScale);
   const labels = [...layout.labels, ...buildLegendLabels(lanes, layout)];
   const { picture, setShapes } = useShapePicture();
   const displayTick = useDisplayClock((state, playedTicks) =>
@@ -38,9 +40,15 @@ function SizedSweepChart({ lanes, kind, hasTimeAxis = false, size }: SweepChartP
     <>
       <PictureCanvas picture={picture} />
       {lanes.map((lane, laneIndex) => (
-        <EraseBar key={lane.channel} lane={lane} plot={layout.plots[laneIndex]!} displayTick={displayTick} />
+        <EraseBar
+          key={lane.channel}
+          lane={lane}
+          plot={layout.plots[laneIndex]!}
+          labelScale={layout.labelScale}
+          displayTick={displayTick}
+        />
       ))}
-      <ChartLabels labels={labels} />
+      <ChartLabels labels={labels} maxFontScale={layout.labelScale} />
       <LiveSummary kind={kind} />
     </>
   );

@@ -5,13 +5,13 @@ import { createSession } from '@test/create-session';
 
 import { createLaneTemplate } from '../lane-templates';
 import { SWEEP_DURATIONS_S } from '../sweep-durations';
-import { buildSweepShapes, layOutSweep, wrapLane } from './sweep';
+import { buildSweepShapes, layOutSweep, omitErasedMarks, wrapLane } from './sweep';
 
 const OPTIONS = { co2Unit: 'mmHg', highPressureLimitCmH2O: 40, hasEffortOverlay: false, hasEffortMarks: true };
 
 function drawSweep(session, channel, endS) {
   const templates = [createLaneTemplate(channel, getChannelFormat(channel).fitScale({ min: 0, max: 30 }), OPTIONS)];
-  const layout = layOutSweep(templates, { startS: 0, endS, samplesPerSecond: 100 }, { width: 240, height: 100 });
+  const layout = layOutSweep(templates, { startS: 0, endS, samplesPerSecond: 100 }, { width: 240, height: 100 }, 1);
   return { plot: layout.plots[0], shapes: buildSweepShapes(templates, layout, session.getState(), 0) };
 }
 
@@ -26,6 +26,12 @@ it.each([
 
   expect([...series[0].values]).toEqual(expectedValues);
   expect(markSets[0].indexes).toEqual([expectedMarkIndex]);
+});
+
+it('omits the oldest and the newest marks, which lie within the erase bar', () => {
+  const lane = { markSets: [{ indexes: [5, 30, 970, 995] }] };
+
+  expect(omitErasedMarks(lane, 1000).markSets[0].indexes).toEqual([30, 970]);
 });
 
 it.each(Object.values(SWEEP_DURATIONS_S))('draws every R wave of half a %d s sweep at one height', (durationS) => {

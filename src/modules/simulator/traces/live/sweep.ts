@@ -6,20 +6,36 @@ import { layOutWaveforms, type WaveformLayout } from '@/shared/charts/waveform-l
 import { buildWaveformShapes } from '@/shared/charts/waveform-scene';
 
 import { readLane, type LaneTemplate, type TraceSource } from '../lane-templates';
+import { MAX_LAG_TICKS, TARGET_LAG_TICKS } from './display-clock';
 
 const CARDIAC_CHANNELS: readonly LaneChannel[] = ['ecg', 'arterial', 'pleth'];
 
 const CARDIAC_SPEED_FACTOR = 2;
 
 /** Each plot's x scale spans the samples of one sweep of its lane. */
-export function layOutSweep(templates: readonly LaneTemplate[], timeAxis: TimeAxis, size: Size): WaveformLayout {
-  const layout = layOutWaveforms(templates, timeAxis, size);
+export function layOutSweep(
+  templates: readonly LaneTemplate[],
+  timeAxis: TimeAxis,
+  size: Size,
+  fontScale: number,
+): WaveformLayout {
+  const layout = layOutWaveforms(templates, timeAxis, size, { fontScale });
   const plots = layout.plots.map((plot, laneIndex) =>
     CARDIAC_CHANNELS.includes(templates[laneIndex]!.channel)
       ? { ...plot, xScale: { min: 0, max: plot.xScale.max / CARDIAC_SPEED_FACTOR } }
       : plot,
   );
   return { ...layout, plots };
+}
+
+/** The erase bar would cut a mark into fragments, so it spares the mark row, and the marks within its span are omitted. */
+export function omitErasedMarks(lane: Lane, sampleCount: number): Lane {
+  const isDisplayed = (index: number): boolean =>
+    index >= MAX_LAG_TICKS - TARGET_LAG_TICKS && index < sampleCount - TARGET_LAG_TICKS;
+  return {
+    ...lane,
+    markSets: lane.markSets?.map((markSet) => ({ ...markSet, indexes: markSet.indexes.filter(isDisplayed) })),
+  };
 }
 
 /** Rotates a time-ordered `lane` so that its newest sample lies just before `seamIndex`, where a gap follows. */
@@ -49,7 +65,8 @@ export function buildSweepShapes(
 ): Shape[] {
   const lanes = templates.map((template, laneIndex) => {
     const sampleCount = layout.plots[laneIndex]!.xScale.max;
-    return wrapLane(readLane(template, source, sampleCount), sampleCount, playedTicks % sampleCount);
+    const lane = omitErasedMarks(readLane(template, source, sampleCount), sampleCount);
+    return wrapLane(lane, sampleCount, playedTicks % sampleCount);
   });
   return buildWaveformShapes(lanes, layout);
 }
