@@ -6,12 +6,17 @@ import sharp from 'sharp';
 
 import { TOPICS } from '@/content/topics';
 
-import { buildDiagram, DIAGRAM_DEFINITIONS, type Drawing } from './diagrams';
+import { buildDiagram, computeFingerprint, DIAGRAM_DEFINITIONS, type Drawing } from './diagrams';
 import { renderScene } from './render-scene';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/diagrams');
 const REGISTRY_PATH = path.join(__dirname, '../src/content/topics/images.ts');
+const FINGERPRINTS_PATH = path.join(__dirname, 'diagrams/fingerprints.json');
 const PIXEL_RATIO = 3;
+
+async function writeFormattedFile(filepath: string, source: string): Promise<void> {
+  writeFileSync(filepath, await format(source, { ...(await resolveConfig(filepath)), filepath }));
+}
 
 /** Writes the PNG and returns the source of its registry entry. */
 async function writeImage(fileName: string, { scene, size }: Drawing): Promise<string> {
@@ -35,8 +40,7 @@ async function writeRegistry(diagramEntries: string[], thumbnailEntries: string[
 
     /** By topic id. */
     export const THUMBNAIL_IMAGES: Record<string, TopicImage> = { ${thumbnailEntries.join(', ')} };`;
-  const options = { ...(await resolveConfig(REGISTRY_PATH)), filepath: REGISTRY_PATH };
-  writeFileSync(REGISTRY_PATH, await format(source, options));
+  await writeFormattedFile(REGISTRY_PATH, source);
 }
 
 async function renderDiagrams(): Promise<void> {
@@ -55,6 +59,9 @@ async function renderDiagrams(): Promise<void> {
     if (topic) thumbnailEntries.push(`'${topic.id}': ${await writeImage(`thumbnails/${topic.id}.png`, thumbnail)}`);
   }
   await writeRegistry(diagramEntries, thumbnailEntries);
+
+  const fingerprints = diagrams.map(({ id, figure, thumbnail }) => [id, computeFingerprint(figure, thumbnail)]);
+  await writeFormattedFile(FINGERPRINTS_PATH, JSON.stringify(Object.fromEntries(fingerprints)));
 }
 
 void renderDiagrams();

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { TOPICS } from '@/content/topics';
 
-import { buildDiagram, DIAGRAM_DEFINITIONS } from '.';
+import { buildDiagram, computeFingerprint, DIAGRAM_DEFINITIONS } from '.';
+import fingerprints from './fingerprints.json';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets/diagrams');
 const DIAGRAMS = TOPICS.flatMap((topic) => [topic.diagram, ...topic.sections.flatMap(({ diagram }) => diagram ?? [])]);
@@ -25,13 +26,23 @@ it('ships no image that the topics do not use', () => {
 });
 
 describe.each(DIAGRAMS)('$id', ({ id, callouts }) => {
+  let diagram;
+
+  beforeAll(() => {
+    diagram = buildDiagram(DIAGRAM_DEFINITIONS[id]);
+  });
+
   it('has one anchor for each callout', () => {
     expect(DIAGRAM_DEFINITIONS[id].anchors).toHaveLength(callouts.length);
   });
 
   it('builds from the engine at a third of the size of its image', () => {
-    const { width, height } = buildDiagram(DIAGRAM_DEFINITIONS[id]).figure.size;
+    const { width, height } = diagram.figure.size;
 
     expect(readPngSize(`${id}.png`)).toEqual({ width: 3 * width, height: 3 * height });
+  });
+
+  it('is unchanged since its image was rendered (otherwise run `npm run render:diagrams`)', () => {
+    expect(computeFingerprint(diagram.figure, diagram.thumbnail)).toBe(fingerprints[id]);
   });
 });

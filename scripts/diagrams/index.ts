@@ -5,6 +5,7 @@ import { MODE_DIAGRAMS } from './mode-diagrams';
 import { WAVEFORM_DIAGRAMS } from './waveform-diagrams';
 
 export { buildDiagram, type Drawing } from './build-diagram';
+export { computeFingerprint } from './fingerprint';
 
 /** By the diagram ids that the topics use. */
 export const DIAGRAM_DEFINITIONS: Record<string, DiagramDefinition> = {
