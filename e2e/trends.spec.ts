@@ -31,9 +31,9 @@ test('Freeze stops the trends, and dragging the cursor reads earlier values', as
   await pressButton(page, 'Freeze');
   const { x, y, width, height } = (await getCursor(page).boundingBox())!;
 
-  await page.mouse.move(x + width * 0.9, y + height / 2);
+  await page.mouse.move(x + width * 0.75, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width * 0.6, y + height / 2, { steps: 4 });
+  await page.mouse.move(x + width * 0.45, y + height / 2, { steps: 4 });
   await page.mouse.up();
   await advanceTime(page, 1);
   await expectCursorText(page, /^Frozen · \d min.* ago: Pressure PIP 19 /);
