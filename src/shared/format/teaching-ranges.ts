@@ -53,7 +53,7 @@ const RANGES_BY_PATIENT_ID: Record<string, RangeTable> = {
   },
 };
 
-/** APRV inverts the ratio and traps gas on purpose. */
+/** APRV inverts the ratio and traps gas on purpose. In obstructed lungs that is still a hazard. */
 const APRV_RANGES: RangeTable = { autoPeep: null, ieRatio: null };
 
 /** What the app teaches as the aim for this patient in this mode, or null where it teaches none. */
@@ -61,7 +61,7 @@ export function getTeachingRange(
   metric: MetricKey,
   { patient, settings }: Pick<Scenario, 'patient' | 'settings'>,
 ): TeachingRange | null {
-  const modeRanges = settings.mode === 'APRV' ? APRV_RANGES : {};
+  const modeRanges = settings.mode === 'APRV' && !patient.autoPeepProne ? APRV_RANGES : {};
   return { ...ADULT_RANGES, ...RANGES_BY_PATIENT_ID[patient.id], ...modeRanges }[metric] ?? null;
 }
 
@@ -71,6 +71,16 @@ export function getRangeStatus(metric: MetricKey, value: number, range: Teaching
   if (range.min !== undefined && displayed < roundMetric(metric, range.min, co2Unit)) return 'low';
   if (range.max !== undefined && displayed > roundMetric(metric, range.max, co2Unit)) return 'high';
   return 'inRange';
+}
+
+/** A metric without a teaching range counts as in range. */
+export function getTeachingStatus(
+  metric: MetricKey,
+  value: number,
+  scenario: Pick<Scenario, 'patient' | 'settings'>,
+  co2Unit: Co2Unit,
+): RangeStatus {
+  return getRangeStatus(metric, value, getTeachingRange(metric, scenario) ?? {}, co2Unit);
 }
 
 /** "88–92%", "30 cmH₂O or less", "1:3.0 or longer". */

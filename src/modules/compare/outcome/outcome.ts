@@ -1,6 +1,6 @@
 import type { ActiveAlarm, BreathRecord, CompleteScenario, MetricKey } from '@/engine';
 import type { BreathSamples } from '@/shared/charts/breath-loops';
-import { getRangeStatus, getTeachingRange, type RangeStatus } from '@/shared/format';
+import { getTeachingStatus, type RangeStatus } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
 /** In the order of the table. */
@@ -56,8 +56,6 @@ export function hasBackupBreaths({ breaths }: Outcome): boolean {
   return breaths.some(({ kind }) => kind === 'backup');
 }
 
-/** A metric without a teaching range counts as in range. */
 export function getOutcomeStatus({ scenario, values }: Outcome, metric: ComparedMetric, co2Unit: Co2Unit): RangeStatus {
-  const range = getTeachingRange(metric, scenario);
-  return range === null ? 'inRange' : getRangeStatus(metric, values[metric], range, co2Unit);
+  return getTeachingStatus(metric, values[metric], scenario, co2Unit);
 }

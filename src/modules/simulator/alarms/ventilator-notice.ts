@@ -16,7 +16,8 @@ export function getVentilatorNotice({
     const { tidalVolumeMl, rateBpm } = scenario.patient.modeDefaults;
     return {
       summary: `Backup ventilation: VCV ${tidalVolumeMl} × ${rateBpm}`,
-      explanation: 'PSV needs a patient who breathes. Backup runs until the patient triggers or you change the mode.',
+      explanation:
+        'The patient is not trying to breathe, or their efforts are not reaching the trigger. Backup runs until they trigger or you change the mode.',
     };
   }
   if (!isPressureLimited) return null;

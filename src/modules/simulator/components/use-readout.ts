@@ -4,8 +4,7 @@ import {
   appendUnit,
   formatMetric,
   getMetricUnit,
-  getRangeStatus,
-  getTeachingRange,
+  getTeachingStatus,
   METRICS,
   MISSING_VALUE_TEXT,
 } from '@/shared/format';
@@ -36,8 +35,7 @@ function getHighlight(
   co2Unit: Co2Unit,
 ): AlarmPriority | null {
   if (metric === 'meanBp') {
-    const range = getTeachingRange(metric, scenario);
-    return range && getRangeStatus(metric, readouts.meanBp, range, co2Unit) === 'low' ? 'medium' : null;
+    return getTeachingStatus(metric, readouts.meanBp, scenario, co2Unit) === 'low' ? 'medium' : null;
   }
   return activeAlarms.find(({ type }) => ALARM_METRICS[type] === metric)?.priority ?? null;
 }

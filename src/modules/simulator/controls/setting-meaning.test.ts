@@ -30,3 +30,9 @@ it.each([
 
   expect(hasInverseRatioWarning('inspTimeS', settings)).toBe(false);
 });
+
+it('labels the I:E ratio as set when the patient breathes faster than the set rate', () => {
+  const { patient, settings } = createScenario(getPatient('septic-shock-pneumonia'), { inspTimeS: 1.3 });
+
+  expect(describeSettingMeaning('inspTimeS', settings, patient)).toBe('Set I:E 1:1.3 · flow 20 L/min');
+});

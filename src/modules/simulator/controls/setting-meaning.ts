@@ -12,18 +12,20 @@ export function hasInverseRatioWarning(key: NumericSettingKey, settings: Complet
   return (key === 'rateBpm' || key === 'inspTimeS') && roundIeRatio(computeSetIeRatio(settings)) > 1;
 }
 
-function describeTiming(key: 'rateBpm' | 'inspTimeS', settings: CompleteSettings): string {
+function describeTiming(key: 'rateBpm' | 'inspTimeS', settings: CompleteSettings, patient: PatientProfile): string {
   const { mode, rateBpm, inspTimeS, tidalVolumeMl, simvMandatoryType } = settings;
   const ratio = `I:E ${formatIeRatio(computeSetIeRatio(settings))}`;
   if (hasInverseRatioWarning(key, settings)) return `Inverse ${ratio} can trap gas`;
 
+  // A patient who triggers above the set rate has a shorter expiration than the settings give.
+  const qualifiedRatio = patient.spontRateBpm > rateBpm ? `Set ${ratio}` : ratio;
   const periodS = 60 / rateBpm;
   const hasConstantFlow = mode === 'VCV' || (mode === 'SIMV' && simvMandatoryType === 'volume');
   if (key === 'inspTimeS' && hasConstantFlow) {
-    return `${ratio} · flow ${formatNumber((tidalVolumeMl / 1000 / inspTimeS) * 60, 0)} L/min`;
+    return `${qualifiedRatio} · flow ${formatNumber((tidalVolumeMl / 1000 / inspTimeS) * 60, 0)} L/min`;
   }
   if (key === 'rateBpm' && mode === 'SIMV') return `A mandatory breath every ${formatNumber(periodS, 1)} s`;
-  return `${ratio} · ${formatNumber(periodS - inspTimeS, 1)} s to exhale`;
+  return `${qualifiedRatio} · ${formatNumber(periodS - inspTimeS, 1)} s to exhale`;
 }
 
 /** What the value of `key` means for this patient, in one short line. A previewed value may be invalid. */
@@ -46,7 +48,7 @@ export function describeSettingMeaning(
       return `Above PEEP · peak ${formatNumber(settings.peepCmH2O + settings[key], 0)} cmH₂O`;
     case 'rateBpm':
     case 'inspTimeS':
-      return describeTiming(key, settings);
+      return describeTiming(key, settings, patient);
     case 'peepCmH2O':
       return 'Pressure held between breaths';
     case 'fio2':

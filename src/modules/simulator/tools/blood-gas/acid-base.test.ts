@@ -20,6 +20,7 @@ it.each([
   [60, 26, 'acuteRespiratoryAcidosis'],
   [120, 32, 'acuteRespiratoryAcidosis'],
   [56, 31, 'compensatedRespiratoryAcidosis'],
+  [49, 30, 'compensatedRespiratoryAcidosis'],
   [70, 35, 'partlyCompensatedRespiratoryAcidosis'],
   [80, 33, 'acuteOnChronicRespiratoryAcidosis'],
   [60, 40, 'respiratoryAcidosisWithMetabolicAlkalosis'],

@@ -76,11 +76,13 @@ function classifyMetabolicAcidosis({ paco2, hco3 }: AcidBaseValues): AcidBaseDis
   return disorders[compareWithExpected(paco2, 1.5 * hco3 + 8, PACO2_TOLERANCE_MMHG)];
 }
 
-function classifyMetabolicAlkalosis({ paco2, hco3 }: AcidBaseValues): AcidBaseDisorder {
+function classifyMetabolicAlkalosis(values: AcidBaseValues, phStatus: RangeStatus): AcidBaseDisorder {
+  const { paco2, hco3 } = values;
   const disorders: Record<RangeStatus, AcidBaseDisorder> = {
     low: 'undercompensatedMetabolicAlkalosis',
     inRange: 'metabolicAlkalosis',
-    high: 'respiratoryAcidosisWithMetabolicAlkalosis',
+    // Renal compensation for a mild hypercapnia can take the pH just above 7.40.
+    high: classifyRespiratoryAcidosis(values, phStatus),
   };
   const expectedMmHg = NORMAL_VALUES.paco2 + 0.7 * (hco3 - NORMAL_VALUES.hco3);
   return disorders[compareWithExpected(paco2, expectedMmHg, PACO2_TOLERANCE_MMHG)];
@@ -100,6 +102,8 @@ export function classifyAcidBase(values: AcidBaseValues, co2Unit: Co2Unit): Acid
   if (hasAcidosis && (!hasAlkalosis || values.ph < NORMAL_VALUES.ph)) {
     return hco3 === 'low' ? classifyMetabolicAcidosis(values) : classifyRespiratoryAcidosis(values, ph);
   }
-  if (hasAlkalosis) return hco3 === 'high' ? classifyMetabolicAlkalosis(values) : classifyRespiratoryAlkalosis(values);
+  if (hasAlkalosis) {
+    return hco3 === 'high' ? classifyMetabolicAlkalosis(values, ph) : classifyRespiratoryAlkalosis(values);
+  }
   return ({ low: 'borderlineAcidaemia', inRange: 'normal', high: 'borderlineAlkalaemia' } as const)[ph];
 }

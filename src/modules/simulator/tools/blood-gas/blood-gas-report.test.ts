@@ -27,6 +27,12 @@ it.each<[string, Partial<VentSettings>, RegExp]>([
   expect(interpretPatient(patientId, settings).title).toMatch(expected);
 });
 
+it('does not call the PaCO2 of overventilated COPD a compensation', () => {
+  const gas = { ...NORMAL_GAS, ph: 7.46, paco2: 43, hco3: 29.3 };
+
+  expect(interpretBloodGas(gas, createScenario(getPatient('copd')), 'mmHg').title).toBe('Post-hypercapnic alkalosis.');
+});
+
 it('attributes the alkalosis of overventilated COPD to retained bicarbonate', () => {
   const gas = { ...NORMAL_GAS, ph: 7.48, hco3: 29 };
 
@@ -36,14 +42,27 @@ it('attributes the alkalosis of overventilated COPD to retained bicarbonate', ()
 });
 
 it.each([
-  [55, 21, 'Hypoxaemia on 21% oxygen.'],
-  [70, 60, 'Low PaO₂ on 60% oxygen.'],
-  [100, 60, 'PaO₂ is adequate, but low for the FiO₂.'],
-  [120, 30, 'No hypoxaemia.'],
-])('describes PaO2 %d on FiO2 %d', (pao2, fio2, expected) => {
-  expect(interpretBloodGas({ ...NORMAL_GAS, pao2, fio2 }, createScenario(getPatient('ards')), 'mmHg').message).toBe(
-    expected,
-  );
+  ['healthy-passive', 55, 88, 21, 'Hypoxaemia on 21% oxygen.'],
+  ['healthy-passive', 65, 92, 60, 'Low PaO₂ on 60% oxygen.'],
+  ['healthy-passive', 70, 94, 100, 'Low PaO₂ on 100% oxygen. Saturation is on target, but only on a high FiO₂.'],
+  ['healthy-passive', 100, 98, 60, 'No hypoxaemia, but PaO₂ is lower than this FiO₂ should give.'],
+  ['healthy-passive', 120, 99, 30, 'No hypoxaemia.'],
+  ['healthy-passive', 570, 100, 100, 'No hypoxaemia. This is more oxygen than the patient needs.'],
+  ['copd', 75, 95, 50, 'Low PaO₂ on 50% oxygen. Saturation is above this patient’s target, so FiO₂ can come down.'],
+  ['copd', 75, 95, 21, 'Low PaO₂ on 21% oxygen.'],
+])('describes %s with PaO2 %d and SaO2 %d on FiO2 %d', (patientId, pao2, spo2, fio2, expected) => {
+  const gas = { ...NORMAL_GAS, pao2, spo2, fio2 };
+
+  expect(interpretBloodGas(gas, createScenario(getPatient(patientId)), 'mmHg').message).toBe(expected);
+});
+
+it.each([
+  ['acute-asthma', 12, /^The pH is acceptable/],
+  ['acute-asthma', 7, /^The pH is dangerously low/],
+  ['healthy-passive', 8, /^No hypoxaemia/],
+  ['healthy-passive', 26, /^The pH is dangerously high/],
+])('judges the pH of %s at rateBpm %d', (patientId, rateBpm, expected) => {
+  expect(interpretPatient(patientId, { rateBpm }).message).toMatch(expected);
 });
 
 it('says that the low saturation of COPD is on target', () => {

@@ -4,7 +4,7 @@ import {
   formatMetric,
   formatTeachingRange,
   getRangeStatus,
-  getTeachingRange,
+  getTeachingStatus,
   METRICS,
   roundMetric,
   type RangeStatus,
@@ -18,6 +18,9 @@ import { REFERENCE_RANGES, type BloodGas, type BloodGasMetric } from './blood-ga
 export type BloodGasRow = { name: string; rangeText: string; valueText: string; status: RangeStatus };
 
 const HYPOXAEMIA_PAO2_MMHG = 60;
+const HYPEROXAEMIA_PAO2_MMHG = 200;
+const AIR_FIO2_PERCENT = 21;
+const TOLERATED_PH_RANGE = { min: 7.2, max: 7.6 };
 
 /** The Berlin definition's threshold for impaired oxygenation. */
 const MIN_PF_RATIO_MMHG = 300;
@@ -52,15 +55,38 @@ export function buildBloodGasRows(gas: BloodGas, co2Unit: Co2Unit): BloodGasRow[
   ];
 }
 
-function describeOxygenation(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string {
+function describePao2(gas: BloodGas, co2Unit: Co2Unit): string {
   const isBelow = (value: number, min: number): boolean => getRangeStatus('pao2', value, { min }, co2Unit) === 'low';
-  const targetRange = getTeachingRange('spo2', scenario);
-  const isOnTarget = targetRange !== null && getRangeStatus('spo2', gas.spo2, targetRange, co2Unit) === 'inRange';
-  const context = `on ${gas.fio2}% oxygen.${isOnTarget ? ' Saturation is on target for this patient.' : ''}`;
-  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return `Hypoxaemia ${context}`;
-  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return `Low PaO₂ ${context}`;
-  const isTransferImpaired = isBelow(computePfRatio(gas, co2Unit), MIN_PF_RATIO_MMHG);
-  return isTransferImpaired ? 'PaO₂ is adequate, but low for the FiO₂.' : 'No hypoxaemia.';
+  if (isBelow(gas.pao2, HYPOXAEMIA_PAO2_MMHG)) return `Hypoxaemia on ${gas.fio2}% oxygen.`;
+  if (isBelow(gas.pao2, REFERENCE_RANGES.pao2.min)) return `Low PaO₂ on ${gas.fio2}% oxygen.`;
+  return isBelow(computePfRatio(gas, co2Unit), MIN_PF_RATIO_MMHG)
+    ? 'No hypoxaemia, but PaO₂ is lower than this FiO₂ should give.'
+    : 'No hypoxaemia.';
+}
+
+function describeOxygenAim(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
+  const saturationStatus = getTeachingStatus('spo2', gas.spo2, scenario, co2Unit);
+  if (saturationStatus === 'high' && gas.fio2 > AIR_FIO2_PERCENT) {
+    return 'Saturation is above this patient’s target, so FiO₂ can come down.';
+  }
+  if (gas.pao2 > HYPEROXAEMIA_PAO2_MMHG) return 'This is more oxygen than the patient needs.';
+  if (saturationStatus !== 'inRange' || getRangeStatus('pao2', gas.pao2, REFERENCE_RANGES.pao2, co2Unit) !== 'low') {
+    return null;
+  }
+  return getTeachingStatus('fio2', gas.fio2, scenario, co2Unit) === 'high'
+    ? 'Saturation is on target, but only on a high FiO₂.'
+    : 'Saturation is on target for this patient.';
+}
+
+/** One disorder spans both permissive hypercapnia and an emergency, so its name alone does not say how to act. */
+function describePh({ ph, paco2 }: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
+  const severityStatus = getRangeStatus('ph', ph, TOLERATED_PH_RANGE, co2Unit);
+  if (severityStatus !== 'inRange') return `The pH is dangerously ${severityStatus}.`;
+
+  const isPermissiveHypercapnia =
+    getRangeStatus('paco2', paco2, REFERENCE_RANGES.paco2, co2Unit) === 'high' &&
+    getTeachingStatus('ph', ph, scenario, co2Unit) === 'inRange';
+  return isPermissiveHypercapnia ? 'The pH is acceptable for this patient.' : null;
 }
 
 export function interpretBloodGas(
@@ -71,9 +97,16 @@ export function interpretBloodGas(
   const { bicarbonateMmolPerL } = scenario.patient;
   const disorder = classifyAcidBase(gas, co2Unit);
   const isChronicRetainer = bicarbonateMmolPerL !== undefined && bicarbonateMmolPerL > REFERENCE_RANGES.hco3.max;
-  const cause =
-    isChronicRetainer && METABOLIC_ALKALOSES.includes(disorder)
-      ? 'PaCO₂ is below this patient’s usual level, which exposes the bicarbonate that the kidneys have retained. '
-      : '';
-  return { title: ACID_BASE_TEXTS[disorder], message: cause + describeOxygenation(gas, scenario, co2Unit) };
+  const isPostHypercapnic = isChronicRetainer && METABOLIC_ALKALOSES.includes(disorder);
+  const sentences = [
+    isPostHypercapnic
+      ? 'PaCO₂ is below this patient’s usual level, which exposes the bicarbonate that the kidneys have retained.'
+      : describePh(gas, scenario, co2Unit),
+    describePao2(gas, co2Unit),
+    describeOxygenAim(gas, scenario, co2Unit),
+  ];
+  return {
+    title: isPostHypercapnic ? 'Post-hypercapnic alkalosis.' : ACID_BASE_TEXTS[disorder],
+    message: sentences.filter(Boolean).join(' '),
+  };
 }

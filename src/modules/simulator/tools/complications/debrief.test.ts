@@ -77,3 +77,9 @@ it('warns that an immediate treatment leaves the numbers unchanged', () => {
 
   expect(treatIncident(session).caveat).toMatch(/before all the numbers/);
 });
+
+it('warns that a switch to backup also moved the numbers', () => {
+  const session = startIncident('tubeObstruction', {}, 'inadequate-spontaneous');
+
+  expect(treatIncident(session).caveat).toMatch(/switched to backup/);
+});

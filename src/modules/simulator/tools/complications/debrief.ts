@@ -49,6 +49,9 @@ function findCaveat(onset: IncidentSnapshot, treatment: IncidentSnapshot, durati
   if (listSettingChanges(onset.scenario.settings, treatment.scenario.settings).length > 0) {
     return 'You changed the settings before treating, which also moved these numbers.';
   }
+  if (treatment.isBackupActive && !onset.isBackupActive) {
+    return 'The ventilator switched to backup breaths, which also moved these numbers.';
+  }
   return durationS < SIGNS_DEVELOPED_S ? 'You treated it before all the numbers had time to change.' : null;
 }
 

@@ -49,6 +49,13 @@ it('finds a symmetric, overinflated chest in breath stacking', () => {
   expect(examineCase('acute-asthma', null, { rateBpm: 28 }).chest).toMatch(/equally\. The chest looks overinflated/);
 });
 
+it.each([
+  ['acute-asthma', true],
+  ['ards', false],
+])('finds the chest of %s overinflated on APRV: %s', (patientId, expected) => {
+  expect(examineCase(patientId, null, { mode: 'APRV' }).chest.includes('overinflated')).toBe(expected);
+});
+
 it('finds a still chest in apnoea', () => {
   const simulation = createSimulation('healthy-passive', null);
   simulation.applySettings({ mode: 'PSV' });

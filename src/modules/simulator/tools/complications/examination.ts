@@ -1,11 +1,6 @@
 import { COMPLICATIONS, EXAMINATION, TREATMENTS, type Findings } from '@/content/complications';
-import {
-  BRONCHODILATOR_ACTION_S,
-  convertSecondsToTicks,
-  DEFAULT_ALARM_LIMITS,
-  type SimState,
-  type TreatmentType,
-} from '@/engine';
+import { BRONCHODILATOR_ACTION_S, convertSecondsToTicks, type SimState, type TreatmentType } from '@/engine';
+import { getTeachingRange } from '@/shared/format';
 
 export type Examination = Record<'chest' | 'breathSounds' | 'tube' | 'circuit', string>;
 
@@ -23,9 +18,8 @@ function isChestStill({ scenario: { patient, settings }, untreatedComplication, 
   return untreatedComplication === 'disconnection' || (settings.mode === 'PSV' && !isBackupActive);
 }
 
-/** In APRV, auto-PEEP stands in for set PEEP and is no sign of overinflation. */
 function isHyperinflated({ scenario, readouts }: SimState): boolean {
-  return scenario.settings.mode !== 'APRV' && readouts.autoPeep > DEFAULT_ALARM_LIMITS.autoPeepCmH2O;
+  return readouts.autoPeep > (getTeachingRange('autoPeep', scenario)?.max ?? Infinity);
 }
 
 function collectFindings(snapshot: SimState): Findings {

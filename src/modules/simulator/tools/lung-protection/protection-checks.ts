@@ -24,7 +24,7 @@ const CHECKS: CheckDefinition[] = [
     metric: 'vtePerKg',
     name: 'Tidal volume',
     advice: {
-      low: 'Much of a small breath is dead space. Check the blood gas.',
+      low: 'If you did not intend this, examine the patient. Much of a small breath is dead space, so check the blood gas.',
       high: 'Large breaths overstretch the lung. Make them smaller.',
     },
   },
@@ -34,7 +34,11 @@ const CHECKS: CheckDefinition[] = [
     name: 'Driving pressure',
     advice: { high: 'The breath is large for the amount of lung that is open.' },
   },
-  { metric: 'autoPeep', name: 'Auto-PEEP', advice: { high: 'Gas is trapped. Allow more time to breathe out.' } },
+  {
+    metric: 'autoPeep',
+    name: 'Auto-PEEP',
+    advice: { high: 'Gas is trapped. Treat any obstruction, and allow more time to breathe out.' },
+  },
   { metric: 'ieRatio', name: 'I:E ratio', advice: { high: 'Expiration is short for this patient.' } },
 ];
 

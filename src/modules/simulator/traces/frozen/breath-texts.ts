@@ -13,7 +13,8 @@ export const BREATH_KIND_TEXTS: Record<BreathKind, { name: string; description: 
   },
   assisted: {
     name: 'Assisted',
-    description: 'The patient triggered this breath. The ventilator then gave a full set breath and ended it on time.',
+    description:
+      'The patient triggered this breath. The ventilator then gave a full set breath, which lasted the set time.',
   },
   supported: {
     name: 'Supported',
@@ -35,7 +36,8 @@ export const BREATH_KIND_TEXTS: Record<BreathKind, { name: string; description: 
 export const BREATH_STATUS_TEXTS: Record<FrozenBreath['status'], { summary: string; description: string }> = {
   complete: {
     summary: 'Nothing flagged',
-    description: 'It shows no missed effort, double trigger, flow starvation, air trapping or overdistension.',
+    description:
+      'No missed effort, double trigger, flow starvation, air trapping or overdistension was flagged. The flags do not judge the size of the breath, a leak, or the gas that APRV traps.',
   },
   inProgress: {
     summary: 'Not finished when frozen',
