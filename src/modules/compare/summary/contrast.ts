@@ -8,6 +8,7 @@ import {
   NO_BREAK_SPACE,
   roundMetric,
   roundToPrecision,
+  type RangeStatus,
 } from '@/shared/format';
 import type { Co2Unit } from '@/storage';
 
@@ -30,7 +31,8 @@ const NOTABLE_DIFFERENCES: Record<ComparedMetric, number> = {
   meanBp: 5,
 };
 
-export type SideOutcome = Outcome & { side: Side };
+/** `status` is that of the contrast's metric against the side's teaching range. */
+export type SideOutcome = Outcome & { side: Side; status: RangeStatus };
 
 /** The two sides in the order of one metric. */
 export type Contrast = {
@@ -54,14 +56,19 @@ export type Contrast = {
 export type Contrasts = Record<ComparedMetric, Contrast>;
 
 export function createContrast(metric: ComparedMetric, outcomes: Pair<Outcome>, co2Unit: Co2Unit): Contrast {
-  const first: SideOutcome = { ...outcomes.A, side: 'A' };
-  const second: SideOutcome = { ...outcomes.B, side: 'B' };
+  const createSideOutcome = (side: Side): SideOutcome => ({
+    ...outcomes[side],
+    side,
+    status: getOutcomeStatus(outcomes[side], metric, co2Unit),
+  });
+  const first = createSideOutcome('A');
+  const second = createSideOutcome('B');
   const [higher, lower] = first.values[metric] > second.values[metric] ? [first, second] : [second, first];
   const highValue = higher.values[metric];
   const lowValue = lower.values[metric];
   const difference = roundMetric(metric, highValue, co2Unit) - roundMetric(metric, lowValue, co2Unit);
   const magnitude = roundToPrecision(difference / convertMetric(metric, NOTABLE_DIFFERENCES[metric], co2Unit), 3);
-  const isOutOfRange = [higher, lower].some((outcome) => getOutcomeStatus(outcome, metric, co2Unit) !== 'inRange');
+  const isOutOfRange = [higher, lower].some(({ status }) => status !== 'inRange');
   const attachUnit = (text: string): string =>
     appendUnit(text, getMetricUnit(metric, co2Unit)).replace(' ', NO_BREAK_SPACE);
   const formatValues = (leading: number, trailing: number): string =>
@@ -77,6 +84,10 @@ export function createContrast(metric: ComparedMetric, outcomes: Pair<Outcome>, 
     descendingText: formatValues(highValue, lowValue),
     ascendingText: formatValues(lowValue, highValue),
   };
+}
+
+export function getSideStatus({ higher, lower }: Contrast, side: Side): RangeStatus {
+  return (higher.side === side ? higher : lower).status;
 }
 
 export type Statement = { text: string; importance: number };

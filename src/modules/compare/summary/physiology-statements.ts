@@ -9,28 +9,32 @@ import {
   listHypotensionCauses,
   listWastedVentilationCauses,
 } from './causes';
-import type { Contrasts, Statement } from './contrast';
+import { getSideStatus, type Contrasts, type Statement } from './contrast';
 import { computeMeanBpDrop, isSameAgeGroup, isSamePatient } from './evidence';
 
 /** A difference in MAP that the patients brought with them says little about their ventilation. */
 const BASELINE_MEAN_BP_WEIGHT = 0.25;
+/** Shock raises no alarm, and would otherwise lose its place to the much larger differences in airway pressure. */
+const HYPOTENSION_WEIGHT = 3;
 /** Ten percentage points, less a margin for floating-point residue. */
 const NOTABLE_FIO2_FRACTION = 0.095;
-const ADEQUATE_SPO2_PERCENT = 92;
 const NORMAL_PH = 7.4;
-const ALKALOSIS_PH = 7.46;
 /** Beyond these, the model's limits on PaCO2 can hide a difference between the sides. */
 const MAX_COMPARABLE_PACO2_MMHG = 100;
 const MIN_COMPARABLE_PACO2_MMHG = 20;
 
-export function describeCarbonDioxide({ paco2, minuteVol }: Contrasts): Statement | null {
+export function describeCarbonDioxide({ paco2, ph, minuteVol }: Contrasts): Statement | null {
   const { higher, lower, descendingText, importance } = paco2;
   if (!paco2.isNotable) return null;
 
-  // Explains the more abnormal side, so that a normal PaCO2 is never presented as the fault.
-  if (lower.values.ph - NORMAL_PH > NORMAL_PH - higher.values.ph) {
+  const higherPhStatus = getSideStatus(ph, higher.side);
+  const isLowerAlkalotic = getSideStatus(ph, lower.side) === 'high';
+  const isLowerMoreAbnormal =
+    (isLowerAlkalotic && higherPhStatus === 'inRange') || lower.values.ph - NORMAL_PH > NORMAL_PH - higher.values.ph;
+  // Explains the more abnormal side, so that a normal or permitted PaCO2 is never presented as the fault.
+  if (isLowerMoreAbnormal) {
     const statement =
-      lower.values.ph >= ALKALOSIS_PH && higher.values.ph < ALKALOSIS_PH
+      isLowerAlkalotic && higherPhStatus !== 'high'
         ? `${lower.side} is over-ventilated (PaCO₂ ${paco2.ascendingText})`
         : `PaCO₂ is lower in ${lower.side} (${paco2.ascendingText})`;
     return { text: appendCauses(statement, listHypocapniaCauses(lower, higher)), importance };
@@ -39,7 +43,8 @@ export function describeCarbonDioxide({ paco2, minuteVol }: Contrasts): Statemen
   const hasMoreVentilation =
     isSameAgeGroup(higher, lower) && minuteVol.isNotable && minuteVol.higher.side === higher.side;
   const concession = hasMoreVentilation ? 'Despite a larger minute volume, ' : '';
-  const statement = `${concession}PaCO₂ is higher in ${higher.side} (${descendingText})`;
+  const phNote = higherPhStatus === 'inRange' ? ', at an acceptable pH' : '';
+  const statement = `${concession}PaCO₂ is higher in ${higher.side} (${descendingText}${phNote})`;
   return { text: appendCauses(statement, listHypercapniaCauses(higher, lower)), importance };
 }
 
@@ -66,7 +71,8 @@ export function describeMetabolicAcidity({ ph, paco2 }: Contrasts): Statement | 
 export function describeOxygenation({ spo2 }: Contrasts): Statement | null {
   const { higher, lower, ascendingText, importance } = spo2;
   if (spo2.isNotable) {
-    const statement = `SpO₂ is lower in ${lower.side} (${ascendingText})`;
+    const targetNote = lower.status === 'low' ? '' : ', both high enough';
+    const statement = `SpO₂ is lower in ${lower.side} (${ascendingText}${targetNote})`;
     return { text: appendCauses(statement, listDesaturationCauses(lower, higher)), importance };
   }
 
@@ -74,7 +80,7 @@ export function describeOxygenation({ spo2 }: Contrasts): Statement | null {
     higher.scenario.settings.fio2 < lower.scenario.settings.fio2 ? [higher, lower] : [lower, higher];
   const lowFio2 = lowOxygen.scenario.settings.fio2;
   const highFio2 = highOxygen.scenario.settings.fio2;
-  if (highFio2 - lowFio2 < NOTABLE_FIO2_FRACTION || lower.values.spo2 < ADEQUATE_SPO2_PERCENT) return null;
+  if (highFio2 - lowFio2 < NOTABLE_FIO2_FRACTION || lowOxygen.status === 'low') return null;
   const fio2Text = `${formatSetting('fio2', lowFio2)} against ${formatSettingWithUnit('fio2', highFio2)}`;
   return { text: `${lowOxygen.side} reaches much the same SpO₂ on less oxygen (FiO₂ ${fio2Text}).`, importance: 1 };
 }
@@ -84,9 +90,10 @@ export function describeBloodPressure({ meanBp }: Contrasts): Statement | null {
   if (!meanBp.isNotable) return null;
 
   const ventilationFraction = (computeMeanBpDrop(lower) - computeMeanBpDrop(higher)) / difference;
+  const weight = lower.status === 'low' ? HYPOTENSION_WEIGHT : 1;
   const statement = `Blood pressure is lower in ${lower.side} (MAP ${ascendingText})`;
   return {
     text: appendCauses(statement, listHypotensionCauses(lower, higher)),
-    importance: importance * clamp(ventilationFraction, BASELINE_MEAN_BP_WEIGHT, 1),
+    importance: weight * importance * clamp(ventilationFraction, BASELINE_MEAN_BP_WEIGHT, 1),
   };
 }

@@ -53,6 +53,26 @@ it.each([
     ['ards', { tidalVolumeMl: 100 }],
     /same numbers\. Both raise alarms/,
   ],
+  [
+    'the shock of two sides that raise no alarm',
+    ['septic-shock-pneumonia', { peepCmH2O: 20 }],
+    ['septic-shock-pneumonia', { peepCmH2O: 20 }],
+    /same numbers\. Both have a value outside/,
+  ],
+  [
+    'the shock that gas trapping causes',
+    ['acute-asthma'],
+    ['acute-asthma', { rateBpm: 36 }],
+    /Gas trapping is worse in B .* Blood pressure is lower in B/,
+  ],
+  ['a lower SpO2 that is on target as enough', ['copd'], ['copd', { fio2: 1 }], /lower in A .*both high enough/],
+  ['permissive hypercapnia as acceptable', ['acute-asthma'], ['acute-asthma', { rateBpm: 19 }], /acceptable pH/],
+  [
+    'alkalosis in preference to permissive hypercapnia',
+    ['acute-asthma'],
+    ['acute-asthma', { tidalVolumeMl: 630 }],
+    /B is over-ventilated/,
+  ],
 ])('names %s', (_, first, second, expected) => {
   expect(summarize(measurePatient(...first), measurePatient(...second)).join(' ')).toMatch(expected);
 });

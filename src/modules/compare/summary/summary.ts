@@ -53,17 +53,23 @@ function describeLargestDifference(contrasts: Contrasts): string {
   return isNotable ? statement : `The two are close: ${statement}`;
 }
 
+/** Two sides that are alike are not therefore safe. Returns at most one sentence. */
+function describeSharedHazard({ A, B }: Pair<Outcome>, contrasts: Contrasts): string[] {
+  if (A.alarms.length > 0 && B.alarms.length > 0) return ['Both raise alarms.'];
+  const areBothOutOfRange = Object.values(contrasts).some(
+    ({ higher, lower }) => higher.status !== 'inRange' && lower.status !== 'inRange',
+  );
+  return areBothOutOfRange ? ['Both have a value outside the teaching range.'] : [];
+}
+
 /** One or two sentences that name the main differences between the displayed numbers. */
 export function summarizeComparison(outcomes: Pair<Outcome>, co2Unit: Co2Unit): string[] {
   const contrasts = Object.fromEntries(
     COMPARED_METRICS.map((metric) => [metric, createContrast(metric, outcomes, co2Unit)]),
   ) as Contrasts;
   const statements = RULES.flatMap((rule) => rule(contrasts) ?? []).filter(({ importance }) => importance >= 1);
-  if (statements.length === 0) {
-    // Two sides that are alike are not therefore safe.
-    const doBothAlarm = outcomes.A.alarms.length > 0 && outcomes.B.alarms.length > 0;
-    return [describeLargestDifference(contrasts), ...(doBothAlarm ? ['Both raise alarms.'] : [])];
-  }
+  if (statements.length === 0)
+    return [describeLargestDifference(contrasts), ...describeSharedHazard(outcomes, contrasts)];
 
   const chosen = [...statements]
     .sort((first, second) => second.importance - first.importance)
