@@ -9,7 +9,7 @@ export function ModelLimitations(): ReactElement {
       <IconRow
         icon="clock-fast"
         title="Gases settle faster here"
-        description="They settle about two minutes after a change. A real patient takes much longer, especially for CO₂."
+        description="They settle about two minutes after a change. A real patient takes much longer, especially for CO₂, but can desaturate within seconds."
       />
       <IconRow
         icon="molecule-co2"
@@ -20,6 +20,11 @@ export function ModelLimitations(): ReactElement {
         icon="lungs"
         title="The lungs are one compartment"
         description="Real diseased lungs are uneven: one region can overdistend while another stays collapsed."
+      />
+      <IconRow
+        icon="sine-wave"
+        title="Patients breathe at a fixed rate"
+        description="A real patient speeds up when short of support, and that is often the first warning."
       />
       <IconRow
         icon="gauge"
