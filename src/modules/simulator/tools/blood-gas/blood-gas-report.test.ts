@@ -47,8 +47,8 @@ it.each([
   ['healthy-passive', 70, 94, 100, 'Low PaO₂ on 100% oxygen. Saturation is on target, but only on a high FiO₂.'],
   ['healthy-passive', 100, 98, 60, 'No hypoxaemia, but PaO₂ is lower than this FiO₂ should give.'],
   ['healthy-passive', 120, 99, 30, 'No hypoxaemia.'],
-  ['healthy-passive', 570, 100, 100, 'No hypoxaemia. This is more oxygen than the patient needs.'],
-  ['copd', 75, 95, 50, 'Low PaO₂ on 50% oxygen. Saturation is above this patient’s target, so FiO₂ can come down.'],
+  ['healthy-passive', 570, 100, 100, 'No hypoxaemia. A stable patient needs less oxygen than this.'],
+  ['copd', 75, 95, 50, 'Low PaO₂ on 50% oxygen. Saturation is above the target for this patient.'],
   ['copd', 75, 95, 21, 'Low PaO₂ on 21% oxygen.'],
 ])('describes %s with PaO2 %d and SaO2 %d on FiO2 %d', (patientId, pao2, spo2, fio2, expected) => {
   const gas = { ...NORMAL_GAS, pao2, spo2, fio2 };
@@ -63,6 +63,12 @@ it.each([
   ['healthy-passive', 26, /^The pH is dangerously high/],
 ])('judges the pH of %s at rateBpm %d', (patientId, rateBpm, expected) => {
   expect(interpretPatient(patientId, { rateBpm }).message).toMatch(expected);
+});
+
+it('calls nothing acceptable or on target while the gases are still changing', () => {
+  const gas = { ...NORMAL_GAS, ph: 7.31, paco2: 52, pao2: 65, spo2: 92, fio2: 60, isSettling: true };
+
+  expect(interpretBloodGas(gas, createScenario(getPatient('ards')), 'mmHg').message).toBe('Low PaO₂ on 60% oxygen.');
 });
 
 it('says that the low saturation of COPD is on target', () => {

@@ -65,11 +65,14 @@ function describePao2(gas: BloodGas, co2Unit: Co2Unit): string {
 }
 
 function describeOxygenAim(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
+  // A value that is still changing may only be passing through its target range.
+  if (gas.isSettling) return null;
+
   const saturationStatus = getTeachingStatus('spo2', gas.spo2, scenario, co2Unit);
   if (saturationStatus === 'high' && gas.fio2 > AIR_FIO2_PERCENT) {
-    return 'Saturation is above this patient’s target, so FiO₂ can come down.';
+    return 'Saturation is above the target for this patient.';
   }
-  if (gas.pao2 > HYPEROXAEMIA_PAO2_MMHG) return 'This is more oxygen than the patient needs.';
+  if (gas.pao2 > HYPEROXAEMIA_PAO2_MMHG) return 'A stable patient needs less oxygen than this.';
   if (saturationStatus !== 'inRange' || getRangeStatus('pao2', gas.pao2, REFERENCE_RANGES.pao2, co2Unit) !== 'low') {
     return null;
   }
@@ -79,11 +82,13 @@ function describeOxygenAim(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit):
 }
 
 /** One disorder spans both permissive hypercapnia and an emergency, so its name alone does not say how to act. */
-function describePh({ ph, paco2 }: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
+function describePh({ ph, paco2, isSettling }: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
   const severityStatus = getRangeStatus('ph', ph, TOLERATED_PH_RANGE, co2Unit);
   if (severityStatus !== 'inRange') return `The pH is dangerously ${severityStatus}.`;
 
   const isPermissiveHypercapnia =
+    !isSettling &&
+    getRangeStatus('ph', ph, REFERENCE_RANGES.ph, co2Unit) === 'low' &&
     getRangeStatus('paco2', paco2, REFERENCE_RANGES.paco2, co2Unit) === 'high' &&
     getTeachingStatus('ph', ph, scenario, co2Unit) === 'inRange';
   return isPermissiveHypercapnia ? 'The pH is acceptable for this patient.' : null;
@@ -99,9 +104,9 @@ export function interpretBloodGas(
   const isChronicRetainer = bicarbonateMmolPerL !== undefined && bicarbonateMmolPerL > REFERENCE_RANGES.hco3.max;
   const isPostHypercapnic = isChronicRetainer && METABOLIC_ALKALOSES.includes(disorder);
   const sentences = [
-    isPostHypercapnic
-      ? 'PaCO₂ is below this patient’s usual level, which exposes the bicarbonate that the kidneys have retained.'
-      : describePh(gas, scenario, co2Unit),
+    isPostHypercapnic &&
+      'PaCO₂ is below this patient’s usual level, which exposes the bicarbonate that the kidneys have retained.',
+    describePh(gas, scenario, co2Unit),
     describePao2(gas, co2Unit),
     describeOxygenAim(gas, scenario, co2Unit),
   ];
