@@ -19,8 +19,23 @@ it.each([
   ['synchronized', 'simv'],
   ['esophageal', 'capnogram'],
   ['pneumothorax', 'sudden-deterioration'],
+  ['c02', 'ventilation-and-co2'],
+  ['CO 2', 'ventilation-and-co2'],
+  ['low Sp02', 'low-spo2-alarm'],
+  ['deadspace', 'ventilation-and-co2'],
+  ['What is auto-PEEP?', 'auto-peep'],
+  ['what’s a plateau', 'peak-and-plateau'],
+  ['an', 'breath-phases'],
+  ['apneic', 'apnoea-alarm'],
+  ['asthmatic', 'auto-peep'],
+  ['disconnected', 'disconnect-alarm'],
+  ['volume controlled', 'vcv'],
 ])('ranks first for %j the topic %s', (query, topicId) => {
   expect(findBestIds(query)[0]).toBe(topicId);
+});
+
+it('finds both sides of "vs"', () => {
+  expect(findBestIds('VCV vs PCV')).toEqual(['vcv', 'pcv']);
 });
 
 it('finds a word that is only in the text, without its accent', () => {

@@ -12,29 +12,65 @@ export type SearchResults = {
 /** Each field is the output of `createSearchText`, and includes the one before it. */
 type IndexEntry = { topic: LearnTopic; title: string; subject: string; fullText: string };
 
+/** The pieces of one word of the query, between its punctuation. */
+type Term = readonly string[];
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const PUNCTUATION = /[^a-z0-9\s]+/g;
+const ALTERNATIVE_SEPARATOR = /\s(?:vs\.?|versus|or)(?:\s|$)/;
+const STOP_WORD = /^(an?|and|are|do|does|for|how|i|in|is|my|of|on|the|to|whats?|when|why|with)$/;
+const WORD_WITH_SUFFIX = /\b([a-z]{4,}?)(l?ed|ing|t?ic)\b/g;
 
 /** Built by the first search, to keep it out of app start-up. */
 let searchIndex: IndexEntry[] | undefined;
 
-/** A topic matches if every term of `query` starts one of its words, ignoring case, punctuation and subscripts. */
+/**
+ * A topic matches if every term of `query` starts one of its words, ignoring case, punctuation and subscripts. Each
+ * side of "vs" or "or" is a search of its own.
+ */
 export function searchTopics(query: string): SearchResults {
-  const entries = (searchIndex ??= TOPICS.map(createIndexEntry));
-  const terms = normalizeText(query)
-    .split(/\s+/)
-    .map((term) => term.split(PUNCTUATION).filter((part) => part !== ''))
-    .filter((parts) => parts.length > 0);
-  if (terms.length === 0) return { bestMatches: [], mentions: [] };
+  const results = normalizeQuery(query).split(ALTERNATIVE_SEPARATOR).map(searchPhrase);
+  const bestMatches = [...new Set(results.flatMap((result) => result.bestMatches))];
+  const mentions = [...new Set(results.flatMap((result) => result.mentions))];
+  return { bestMatches, mentions: mentions.filter((topic) => !bestMatches.includes(topic)) };
+}
 
+/** Word endings are dropped only if no topic is about `phrase` as typed, because a stem also starts unrelated words. */
+function searchPhrase(phrase: string): SearchResults {
+  const results = matchTerms(parseTerms(phrase));
+  return results.bestMatches.length > 0 ? results : matchTerms(parseTerms(phrase.replace(WORD_WITH_SUFFIX, '$1')));
+}
+
+/** The two lists overlap, and can repeat a topic. */
+function matchTerms(terms: readonly Term[]): SearchResults {
+  if (terms.length === 0) return { bestMatches: [], mentions: [] };
+  const entries = (searchIndex ??= TOPICS.map(createIndexEntry));
   const findMatches = (field: Exclude<keyof IndexEntry, 'topic'>): LearnTopic[] =>
-    entries.filter((entry) => terms.every((parts) => containsTerm(entry[field], parts))).map(({ topic }) => topic);
-  const bestMatches = [...new Set([...findMatches('title'), ...findMatches('subject')])];
-  return { bestMatches, mentions: findMatches('fullText').filter((topic) => !bestMatches.includes(topic)) };
+    entries.filter((entry) => terms.every((term) => containsTerm(entry[field], term))).map(({ topic }) => topic);
+  return { bestMatches: [...findMatches('title'), ...findMatches('subject')], mentions: findMatches('fullText') };
+}
+
+/** Also reads "c02" and "co 2" as "co2". */
+function normalizeQuery(query: string): string {
+  return normalizeText(query)
+    .replace(/\b([a-z]*)02\b/g, '$1o2')
+    .replace(/(co|fio|pao|po)\s+(?=2\b)/g, '$1');
+}
+
+/** A phrase of stop words alone keeps them, because each can be the start of a word that is still being typed. */
+function parseTerms(phrase: string): Term[] {
+  const terms = phrase
+    .split(/\s+/)
+    .map((word) => word.split(PUNCTUATION).filter((part) => part !== ''))
+    .filter((term) => term.length > 0);
+  const contentTerms = terms.filter((term) => !STOP_WORD.test(term.join('')));
+  return contentTerms.length > 0 ? contentTerms : terms;
 }
 
 function createIndexEntry(topic: LearnTopic): IndexEntry {
-  const subject = [topic.title, topic.summary, TOPIC_GROUP_TITLES[topic.group], ...topic.keywords].join(' ');
+  // "dead space" is also typed as "deadspace".
+  const keywords = topic.keywords.flatMap((keyword) => [keyword, keyword.replace(/ /g, '')]);
+  const subject = [topic.title, topic.summary, TOPIC_GROUP_TITLES[topic.group], ...keywords].join(' ');
   return {
     topic,
     title: createSearchText(topic.title),
@@ -56,7 +92,7 @@ function createSearchText(text: string): string {
   return `${british}${american}`.replace(/\s+/g, ' ');
 }
 
-/** `parts` are the pieces of one term between its punctuation. A plural matches its singular. */
-function containsTerm(searchText: string, parts: readonly string[]): boolean {
-  return [parts.join(''), parts.join(' ')].some((term) => searchText.includes(` ${term.replace(/(\w{4})s$/, '$1')}`));
+/** A plural matches its singular. */
+function containsTerm(searchText: string, term: Term): boolean {
+  return [term.join(''), term.join(' ')].some((text) => searchText.includes(` ${text.replace(/(\w{4})s$/, '$1')}`));
 }
