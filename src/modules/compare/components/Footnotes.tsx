@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space } from '@/shared/theme';
+import { colors, fontScaleLimits, space } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
 import { usePrefs } from '@/storage';
 
@@ -15,7 +15,12 @@ export function Footnotes({ outcomes }: { outcomes: Pair<Outcome> }): ReactEleme
   return (
     <View style={styles.footnotes}>
       {listFootnotes(outcomes, co2Unit).map((footnote) => (
-        <Typography key={footnote} variant="caption" color={colors.textSecondary}>
+        <Typography
+          key={footnote}
+          variant="caption"
+          color={colors.textSecondary}
+          maxFontScale={fontScaleLimits.compact}
+        >
           {footnote}
         </Typography>
       ))}

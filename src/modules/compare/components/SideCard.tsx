@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Scenario } from '@/engine';
 import { formatSettingsSummary } from '@/shared/format';
-import { colors, radii, space } from '@/shared/theme';
+import { colors, fontScaleLimits, radii, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
@@ -33,12 +33,21 @@ export function SideCard({ side, scenario, isEditing, onPress }: SideCardProps):
           </Typography>
         </View>
         {/* Given two lines, a single long word would break instead of shrinking. */}
-        <FittedText variant="detailStrong" numberOfLines={shortName.includes(' ') ? 2 : 1}>
+        <FittedText
+          variant="detailStrong"
+          numberOfLines={shortName.includes(' ') ? 2 : 1}
+          maxFontScale={fontScaleLimits.dense}
+        >
           {shortName}
         </FittedText>
       </View>
       <View style={styles.summaryRow}>
-        <FittedText variant="caption" color={colors.textSecondary} numberOfLines={2}>
+        <FittedText
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={2}
+          maxFontScale={fontScaleLimits.dense}
+        >
           {summary}
         </FittedText>
         <Icon name={isEditing ? 'chevron-up' : 'pencil'} size={14} color={color} />

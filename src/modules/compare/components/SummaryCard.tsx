@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { space } from '@/shared/theme';
+import { fontScaleLimits, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { Typography } from '@/shared/ui/Typography';
 import { usePrefs } from '@/storage';
@@ -16,7 +16,7 @@ export function SummaryCard({ outcomes }: { outcomes: Pair<Outcome> }): ReactEle
   return (
     <Card variant="tinted" testID="compare-summary" style={styles.card}>
       {summarizeComparison(outcomes, co2Unit).map((sentence) => (
-        <Typography key={sentence} variant="detail">
+        <Typography key={sentence} variant="detail" maxFontScale={fontScaleLimits.compact}>
           {sentence}
         </Typography>
       ))}

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getPatient } from '@/content/patients';
 import { createScenario } from '@/engine';
+import { SessionProvider } from '@/modules/simulator';
 import { layOutCharts } from '@test/lay-out-charts';
 import { createPreset } from '@test/record-factories';
 import { renderWithSession } from '@test/render-session';
@@ -118,4 +119,38 @@ it('opens a side in the simulator', async () => {
   await pressControl('Open B in the simulator');
 
   expect(session.getState().snapshot.scenario).toEqual(createScenario(getPatient('severe-bronchospasm')));
+});
+
+describe('on a return after editing B', () => {
+  let session;
+  beforeEach(async () => {
+    ({ session } = await renderScreen());
+    await pressControl(/^Edit B/);
+    await pressControl('PCV');
+  });
+
+  async function reopenScreen(actInSimulator = () => {}) {
+    screen.rerender(<></>);
+    actInSimulator();
+    screen.rerender(
+      <SessionProvider session={session}>
+        <CompareScreen />
+      </SessionProvider>,
+    );
+    await finishSlices();
+  }
+
+  it('keeps B after A was opened in the simulator', async () => {
+    await pressControl('Open A in the simulator');
+
+    await reopenScreen();
+
+    expect(screen.getByLabelText(/^Edit B: Bronchospasm, PCV/)).toBeOnTheScreen();
+  });
+
+  it('starts from the simulator again once its settings have changed', async () => {
+    await reopenScreen(() => session.applySettings({ rateBpm: 20 }));
+
+    expect(screen.getByLabelText(/^Edit A: Healthy adult, VCV 500 × 20/)).toBeOnTheScreen();
+  });
 });

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CompleteScenario } from '@/engine';
-import { useSession, useWorkspaceLayout } from '@/modules/simulator';
+import { useWorkspaceLayout } from '@/modules/simulator';
 import { space } from '@/shared/theme';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
@@ -14,13 +14,13 @@ import { OpenButtons } from '../components/OpenButtons';
 import { ReadyComparisonsSheet } from '../components/ReadyComparisonsSheet';
 import { SideCard } from '../components/SideCard';
 import { useOutcome } from '../outcome/use-outcome';
-import { createInitialPair, SIDES, type Pair, type Side } from '../sides';
+import { SIDES, type Pair, type Side } from '../sides';
+import { useComparedScenarios } from '../use-compared-scenarios';
 
 export function CompareScreen(): ReactElement {
-  const session = useSession();
   const layout = useWorkspaceLayout();
   const { width, height } = useWindowDimensions();
-  const [scenarios, setScenarios] = useState(() => createInitialPair(session.getState().snapshot.scenario));
+  const [scenarios, setScenarios] = useComparedScenarios();
   const [editedSide, setEditedSide] = useState<Side | null>(null);
   const [tab, setTab] = useState<CompareTab>('waveforms');
   const [isReadySheetOpen, setIsReadySheetOpen] = useState(false);
