@@ -9,6 +9,7 @@ import { SettingsScreen } from '@/modules/settings';
 import { TutorialRunnerScreen } from '@/modules/tutorials';
 import type { RootStackParams } from '@/shared/routes';
 import { colors } from '@/shared/theme';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 
 import { HomeTabs } from './HomeTabs';
 
@@ -28,7 +29,15 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        layout={({ state, children }) => (
+          <>
+            {children}
+            <DoubleTapGuard key={state.routes[state.index]?.key} />
+          </>
+        )}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="PatientPicker" component={PatientPickerScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, maxWidths, radii, space } from '@/shared/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useTransitionProgress } from './use-transition-progress';
 
 export type ModalSurfaceProps = {
@@ -14,7 +15,10 @@ export type ModalSurfaceProps = {
   children: ReactNode;
 };
 
-/** The scrim and the moving surface of a modal, kept inside the safe area and above the keyboard. */
+/**
+ * The scrim and the moving surface of a modal, kept above the keyboard and inside the safe area. A `bottom` surface
+ * reaches the edge of the display, so its children apply the bottom inset.
+ */
 export function ModalSurface({ isOpen, placement, onClose, children }: ModalSurfaceProps): ReactElement {
   const insets = useSafeAreaInsets();
   const progress = useTransitionProgress(isOpen);
@@ -24,7 +28,7 @@ export function ModalSurface({ isOpen, placement, onClose, children }: ModalSurf
   }));
 
   const surfaceStyles = {
-    bottom: [styles.bottomSurface, { paddingBottom: insets.bottom }, slideStyle],
+    bottom: [styles.bottomSurface, slideStyle],
     center: [styles.centerSurface, { marginBottom: insets.bottom + space.md }, fadeStyle],
   };
   const safeArea = { marginTop: insets.top + space.md, marginLeft: insets.left, marginRight: insets.right };
@@ -42,7 +46,7 @@ export function ModalSurface({ isOpen, placement, onClose, children }: ModalSurf
       </Animated.View>
       {/*
         An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding. The offset lets
-        the keyboard cover the bottom inset, which the surface already leaves empty.
+        the keyboard cover the bottom inset, which the content already leaves empty.
       */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.layer}>
         <View style={[styles.layer, styles[placement], safeArea]}>
@@ -51,6 +55,7 @@ export function ModalSurface({ isOpen, placement, onClose, children }: ModalSurf
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, fontScaleLimits, SCREEN_PADDING, space } from '@/shared/theme';
 
@@ -8,9 +9,7 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Typography } from './Typography';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
-
-/** In a shorter window (a phone in landscape), the header and footer alone fill the space above the keyboard. */
-const MIN_STACKED_FORM_HEIGHT_PT = 500;
+import { useIsWindowShort } from './use-window-size-class';
 
 type SheetProps = {
   isOpen: boolean;
@@ -35,9 +34,13 @@ type SheetProps = {
 export function Sheet({ isOpen, title, subtitle, onClose, children, footer, bodyHeight }: SheetProps): ReactElement {
   const isScreenFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
+  const insets = useSafeAreaInsets();
   const isScrollable = bodyHeight === undefined;
-  const isCompact = isScrollable && isKeyboardVisible && height < MIN_STACKED_FORM_HEIGHT_PT;
+  // In a short window the header and footer alone fill the space above the keyboard.
+  const isCompact = isScrollable && isKeyboardVisible && isWindowShort;
+  // Without a footer the body scrolls beneath the system bar, instead of being cut off above it.
+  const scrollInset = isScrollable && !footer ? insets.bottom : 0;
 
   return (
     <ModalLayer isOpen={isOpen && isScreenFocused} label={title} placement="bottom" onClose={onClose}>
@@ -54,14 +57,14 @@ export function Sheet({ isOpen, title, subtitle, onClose, children, footer, body
         </View>
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
-      <View style={[styles.main, isCompact && styles.compactMain]}>
+      <View style={[styles.main, isCompact && styles.compactMain, { paddingBottom: insets.bottom - scrollInset }]}>
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={!isCompact && styles.scrollBody}
-            contentContainerStyle={styles.scrollContent}
+            contentContainerStyle={[styles.scrollContent, { paddingBottom: space.lg + scrollInset }]}
           >
             {children}
           </ScrollView>
@@ -90,7 +93,7 @@ const styles = StyleSheet.create({
   compactMain: { flexDirection: 'row' },
   titles: { flex: 1 },
   scrollBody: { flexGrow: 0 },
-  scrollContent: { gap: space.md, paddingHorizontal: SCREEN_PADDING, paddingVertical: space.lg },
+  scrollContent: { gap: space.md, paddingHorizontal: SCREEN_PADDING, paddingTop: space.lg },
   fixedBody: { flexShrink: 1 },
   compactFooter: { justifyContent: 'center', gap: space.sm, width: '40%', paddingRight: SCREEN_PADDING },
   footer: {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { getTutorial } from '@/content/tutorials';
 import type { RootScreenProps } from '@/shared/routes';
+import { DoubleTapGuard } from '@/shared/ui/DoubleTapGuard';
 import { usePrefs, useStorage } from '@/storage';
 
 import { AttemptSummary } from '../runner/AttemptSummary';
@@ -30,5 +31,10 @@ export function TutorialRunnerScreen({ route }: RootScreenProps<'TutorialRunner'
 function AttemptView({ session, onRetry }: { session: TutorialSession; onRetry: () => void }): ReactElement {
   const isFinished = useStore(session, ({ run }) => run.phase === 'finished');
 
-  return isFinished ? <AttemptSummary session={session} onRetry={onRetry} /> : <AttemptWorkspace session={session} />;
+  return (
+    <>
+      {isFinished ? <AttemptSummary session={session} onRetry={onRetry} /> : <AttemptWorkspace session={session} />}
+      <DoubleTapGuard key={isFinished ? 'summary' : 'workspace'} />
+    </>
+  );
 }
