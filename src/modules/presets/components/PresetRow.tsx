@@ -8,6 +8,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 import { SwipeToDeleteRow } from '@/shared/ui/SwipeToDeleteRow';
 import { Touchable } from '@/shared/ui/Touchable';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 import type { Preset } from '@/storage';
 
 export type PresetActions = Record<'onLoad' | 'onRename' | 'onDelete', (preset: Preset) => void>;
@@ -15,14 +16,15 @@ export type PresetActions = Record<'onLoad' | 'onRename' | 'onDelete', (preset: 
 export function PresetRow({ preset, onLoad, onRename, onDelete }: PresetActions & { preset: Preset }): ReactElement {
   const patientName = getPatient(preset.patientId).name;
   const settingsSummary = formatSettingsSummary(preset.settings);
+  const isTextLarge = useIsTextLarge();
 
   return (
     <SwipeToDeleteRow onDelete={() => onDelete(preset)} style={styles.card}>
-      <View style={styles.row}>
+      <View style={[styles.row, isTextLarge && styles.wrappedRow]}>
         <Touchable
           aria-label={`Load ${preset.name}. ${patientName}, ${settingsSummary}`}
           onPress={() => onLoad(preset)}
-          style={styles.summary}
+          style={[styles.summary, isTextLarge ? styles.fullWidth : styles.fill]}
         >
           <Typography variant="bodyStrong" align="left">
             {preset.name}
@@ -56,5 +58,8 @@ export function PresetRow({ preset, onLoad, onRename, onDelete }: PresetActions 
 const styles = StyleSheet.create({
   card: { marginBottom: space.sm, borderWidth: 1, borderColor: colors.border, borderRadius: radii.card },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  summary: { flex: 1, gap: 2, paddingLeft: space.lg, paddingVertical: space.md },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  summary: { gap: 2, paddingLeft: space.lg, paddingVertical: space.md },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

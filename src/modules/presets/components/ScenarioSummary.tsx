@@ -7,11 +7,14 @@ import { colors, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { IconTile } from '@/shared/ui/IconTile';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsTextLarge } from '@/shared/ui/use-is-text-large';
 
 export function ScenarioSummary({ scenario }: { scenario: Scenario }): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Card style={styles.card}>
-      <IconTile icon="lungs" />
+      {!isTextLarge && <IconTile icon="lungs" />}
       <View style={styles.text}>
         <Typography variant="detailStrong">{scenario.patient.name}</Typography>
         <Typography variant="caption" color={colors.textSecondary}>

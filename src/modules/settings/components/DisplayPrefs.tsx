@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
 
 import { SWEEP_DURATIONS_S } from '@/modules/simulator';
-import { colors } from '@/shared/theme';
 import { Badge } from '@/shared/ui/Badge';
 import { IconRow } from '@/shared/ui/IconRow';
 import { RowGroup } from '@/shared/ui/RowGroup';
@@ -10,6 +8,7 @@ import type { AppPrefs, Co2Unit, SweepSpeed } from '@/storage';
 
 import type { Choice } from './ChoicePicker';
 import { ChoiceRow } from './ChoiceRow';
+import { SwitchRow } from './SwitchRow';
 
 const CO2_UNIT_CHOICES: Choice<Co2Unit>[] = [
   { value: 'mmHg', label: 'mmHg' },
@@ -46,21 +45,13 @@ export function DisplayPrefs({ prefs, onChange }: DisplayPrefsProps): ReactEleme
         value={prefs.sweepSpeed}
         onChange={(sweepSpeed) => onChange({ sweepSpeed })}
       />
-      <IconRow icon="white-balance-sunny" title="Keep screen awake" description="While a simulation is on screen">
-        <Switch
-          accessibilityLabel="Keep screen awake"
-          value={prefs.keepAwake}
-          onValueChange={(keepAwake) => onChange({ keepAwake })}
-          trackColor={{ false: colors.controlOutline, true: colors.accentBar }}
-          thumbColor={colors.card}
-          style={styles.switch}
-        />
-      </IconRow>
+      <SwitchRow
+        icon="white-balance-sunny"
+        title="Keep screen awake"
+        description="While a simulation is on screen"
+        value={prefs.keepAwake}
+        onChange={(keepAwake) => onChange({ keepAwake })}
+      />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  // On iOS a Switch defaults to `alignSelf: 'flex-start'`.
-  switch: { alignSelf: 'center' },
-});

@@ -51,6 +51,14 @@ it('stores the keep-awake switch', async () => {
   expect(await store.getPrefs()).toMatchObject({ keepAwake: false });
 });
 
+it('toggles keep-awake on a tap anywhere in its row', async () => {
+  const store = await renderSettings();
+
+  await fireEventAsync.press(screen.getByText('Keep screen awake'));
+
+  expect(await store.getPrefs()).toMatchObject({ keepAwake: false });
+});
+
 it.each(['cmH₂O', 'Never for a real patient', 'Gases settle faster here', 'Bellows version 2.3.4'])(
   'shows %p',
   async (expectedText) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DisclaimerStatements } from '@/modules/disclaimer';
 import { useAppVersion } from '@/shared/app-version';
-import { colors, space } from '@/shared/theme';
+import { colors, fontScaleLimits, space } from '@/shared/theme';
 import { BrandMark } from '@/shared/ui/BrandMark';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { Notice } from '@/shared/ui/Notice';
@@ -37,6 +37,7 @@ export function SettingsScreen(): ReactElement {
       tone="error"
       icon="alert-circle"
       message={failedSave.message}
+      maxFontScale={fontScaleLimits.compact}
       action={{ label: 'Retry', onPress: () => saveChanges({}) }}
     />
   );
