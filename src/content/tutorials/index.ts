@@ -1,5 +1,3 @@
-import { z } from 'zod/v3';
-
 import { getPatient } from '@/content/patients';
 import { createScenario, type CompleteScenario, type VentMode } from '@/engine';
 
@@ -18,35 +16,33 @@ import peepInShock from './peep-in-shock.json';
 import pressureControl from './pressure-control.json';
 import protectArdsLung from './protect-ards-lung.json';
 import prvcScarredLungs from './prvc-scarred-lungs.json';
-import { tutorialSchema, type Tutorial } from './schema';
+import type { Tutorial } from './schema';
 import simvWeakBreathing from './simv-weak-breathing.json';
 import weaningOnPsv from './weaning-on-psv.json';
 
 export { TUTORIAL_GROUP_TITLES, TUTORIAL_GROUPS } from './schema';
 export type { Target, Tutorial, TutorialGroup, TutorialStep } from './schema';
 
-/** In course order. */
-export const TUTORIALS: readonly Tutorial[] = z
-  .array(tutorialSchema)
-  .parse([
-    firstSettings,
-    pressureControl,
-    peakOrPlateau,
-    protectArdsLung,
-    peepInObesity,
-    prvcScarredLungs,
-    aprvRelease,
-    peepInShock,
-    asthmaExhale,
-    copdMissedEfforts,
-    infantBronchiolitis,
-    simvWeakBreathing,
-    weaningOnPsv,
-    drillTheatre,
-    drillTurn,
-    drillInfant,
-    drillHypotension,
-  ]);
+/** In course order. The tests parse every file with `tutorialSchema`, which keeps that cost out of app start-up. */
+export const TUTORIALS = [
+  firstSettings,
+  pressureControl,
+  peakOrPlateau,
+  protectArdsLung,
+  peepInObesity,
+  prvcScarredLungs,
+  aprvRelease,
+  peepInShock,
+  asthmaExhale,
+  copdMissedEfforts,
+  infantBronchiolitis,
+  simvWeakBreathing,
+  weaningOnPsv,
+  drillTheatre,
+  drillTurn,
+  drillInfant,
+  drillHypotension,
+] as readonly Tutorial[];
 
 export function getTutorial(tutorialId: string): Tutorial {
   const tutorial = TUTORIALS.find(({ id }) => id === tutorialId);

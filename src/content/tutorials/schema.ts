@@ -66,7 +66,7 @@ const tutorialStepSchema = z
      * Bounds that reject a harmful way of meeting `targets`, displayed only while violated. Each lasts for the rest of
      * the tutorial, unless a later step sets another for the same metric.
      */
-    safetyLimits: z.array(targetSchema).default([]),
+    safetyLimits: z.array(targetSchema).optional(),
     hint: textSchema,
     feedbackPass: textSchema,
     feedbackFail: textSchema,

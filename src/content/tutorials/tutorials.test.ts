@@ -34,6 +34,10 @@ describe('the course', () => {
 });
 
 describe.each(TUTORIALS)('$id', (tutorial) => {
+  it('matches the schema', () => {
+    expect(tutorialSchema.parse(tutorial)).toEqual(tutorial);
+  });
+
   it('links to an existing Learn topic', () => {
     expect(TOPICS.map(({ id }) => id)).toContain(tutorial.topicId);
   });

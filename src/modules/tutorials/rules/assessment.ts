@@ -124,7 +124,7 @@ export function getMissedValues(assessment: Omit<StepAssessment, 'verdict'>): Ta
 
 /** The safety limits in force at `stepIndex`. The step's own target for a metric replaces that metric's limit. */
 export function getSafetyLimits(steps: readonly TutorialStep[], stepIndex: number): Target[] {
-  const limits = steps.slice(0, stepIndex + 1).flatMap((step) => step.safetyLimits);
+  const limits = steps.slice(0, stepIndex + 1).flatMap((step) => step.safetyLimits ?? []);
   const limitsByMetric = new Map(limits.map((limit) => [limit.metric, limit]));
   steps[stepIndex]?.targets.forEach(({ metric }) => limitsByMetric.delete(metric));
   return [...limitsByMetric.values()];
