@@ -1,5 +1,8 @@
-/** Half of a frame, which leaves time for the step that crosses the deadline. */
-const SLICE_BUDGET_MS = 8;
+/**
+ * React Native fires timers once a frame, so the rest of each 16.7 ms is idle. The margin is for the step that crosses
+ * the deadline.
+ */
+const SLICE_BUDGET_MS = 12;
 
 /** One queue for all callers, so that concurrent tasks share a slice. Each entry runs one step of its task. */
 const queue = new Set<() => void>();
