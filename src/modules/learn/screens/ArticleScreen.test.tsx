@@ -9,6 +9,7 @@ import { ArticleScreen } from './ArticleScreen';
 async function renderArticle(params) {
   const navigation = { popTo: jest.fn(), push: jest.fn() };
   const { session } = await renderWithSession(<ArticleScreen navigation={navigation} route={{ params }} />);
+  await screen.findByText('Read next');
   return { navigation, session };
 }
 

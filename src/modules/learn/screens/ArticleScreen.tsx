@@ -11,6 +11,7 @@ import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
 import { StackHeader } from '@/shared/ui/StackHeader';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 
 import { ArticleSection } from '../components/ArticleSection';
 import { DiagramFigure } from '../components/DiagramFigure';
@@ -25,6 +26,7 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
   const { topicId, isFromTutorial } = route.params;
   const topic = getTopic(topicId);
   const session = useSession();
+  const isFirstFrame = useIsFirstFrame();
 
   function openSimulator(): void {
     loadTopicLink(session, topic);
@@ -40,6 +42,18 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
       <PageTitle title={topic.title} subtitle={topic.summary} />
       <Typography>{preventNumberBreaks(topic.body)}</Typography>
       <DiagramFigure diagram={topic.diagram} />
+      {!isFirstFrame && <ArticleDetails navigation={navigation} route={route} />}
+    </Screen>
+  );
+}
+
+/** Everything after the lead and its diagram, which fill a phone's screen. */
+function ArticleDetails({ navigation, route }: RootScreenProps<'Article'>): ReactElement {
+  const { topicId, isFromTutorial } = route.params;
+  const topic = getTopic(topicId);
+
+  return (
+    <>
       {topic.sections.map((section) => (
         <ArticleSection key={section.heading} section={section} />
       ))}
@@ -78,7 +92,7 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
           />
         ))}
       </TitledSection>
-    </Screen>
+    </>
   );
 }
 

@@ -7,6 +7,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { ListCell } from '@/shared/ui/ListCell';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
 import { Snackbar } from '@/shared/ui/Snackbar';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { usePresets, useStorage, useUndoableDelete } from '@/storage';
 
 import { PresetRow, type PresetActions } from './PresetRow';
@@ -16,9 +17,10 @@ type PresetListProps = Omit<PresetActions, 'onDelete'> & {
   initialPresetId: string | undefined;
 };
 
-export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProps): ReactElement {
+export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProps): ReactElement | null {
   const store = useStorage();
   const { items: presets, status, retry } = usePresets();
+  const isFirstFrame = useIsFirstFrame();
   // Fixed at mount: FlashList would also scroll to an `initialScrollIndex` that arrives later.
   const [initialIndex] = useState(() => presets.findIndex((preset) => preset.id === initialPresetId));
   const { deleteWithUndo, feedback } = useUndoableDelete({
@@ -27,6 +29,7 @@ export function PresetList({ initialPresetId, onLoad, onRename }: PresetListProp
     describeDeletion: (count) => (count === 1 ? 'Preset deleted' : `${count} presets deleted`),
   });
 
+  if (isFirstFrame) return null;
   return (
     <>
       <FlashList

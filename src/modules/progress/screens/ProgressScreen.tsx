@@ -17,6 +17,7 @@ import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
 import { Snackbar } from '@/shared/ui/Snackbar';
 import { TabHeader } from '@/shared/ui/TabHeader';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { describeDeleteError, useAttempts, useStorage, useUndoableDelete, type Attempt } from '@/storage';
 
 import { AttemptRow } from '../components/AttemptRow';
@@ -31,6 +32,7 @@ export function ProgressScreen(): ReactElement {
   const store = useStorage();
   const now = useCurrentDate();
   const { items: attempts, status, retry } = useAttempts();
+  const isFirstFrame = useIsFirstFrame();
   const [selectedAttempt, setSelectedAttempt] = useState<Attempt | null>(null);
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
   const [clearError, setClearError] = useState<string | null>(null);
@@ -104,7 +106,7 @@ export function ProgressScreen(): ReactElement {
     <Screen header={<TabHeader />}>
       <FlashList
         ref={listRef}
-        data={attempts}
+        data={isFirstFrame ? [] : attempts}
         keyExtractor={(attempt) => attempt.id}
         renderItem={({ item, index }) => (
           <AttemptRow
@@ -118,7 +120,7 @@ export function ProgressScreen(): ReactElement {
         )}
         ListHeaderComponent={header}
         CellRendererComponent={ListCell}
-        ListEmptyComponent={placeholder}
+        ListEmptyComponent={isFirstFrame ? null : placeholder}
         // Anchoring the visible rows would scroll a new first row, or the summary above it, out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.listContent}

@@ -17,6 +17,7 @@ import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
 import { PageTitle } from '@/shared/ui/PageTitle';
 import { Screen } from '@/shared/ui/Screen';
 import { TabHeader } from '@/shared/ui/TabHeader';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { useAttempts } from '@/storage';
 
 import { TutorialCard, type TutorialStatus } from '../list/TutorialCard';
@@ -24,6 +25,7 @@ import { UpNextCard } from '../list/UpNextCard';
 
 export function TutorialsScreen(): ReactElement {
   const navigation = useRootNavigation();
+  const groups = useIsFirstFrame() ? TUTORIAL_GROUPS.slice(0, 1) : TUTORIAL_GROUPS;
   const { items: attempts, status: listStatus, retry } = useAttempts();
   const bestScores = computeBestScores(attempts);
   const attemptedIds = new Set(attempts.map(({ tutorialId }) => tutorialId));
@@ -70,7 +72,7 @@ export function TutorialsScreen(): ReactElement {
         <ListPlaceholder status={listStatus} failureMessage="Could not load your scores." onRetry={retry}>
           <UpNextCard bestScores={bestScores} latestTutorialId={attempts[0]?.tutorialId} onOpen={openTutorial} />
         </ListPlaceholder>
-        {listStatus !== 'loading' && TUTORIAL_GROUPS.map(renderGroup)}
+        {listStatus !== 'loading' && groups.map(renderGroup)}
       </ScrollView>
     </Screen>
   );
