@@ -6,7 +6,7 @@ import { createFakeStore, type FakeFailure, type FakeStoreOptions } from '@test/
 
 declare global {
   interface Window {
-    /** The store that the app is running on, for the browser console and for e2e tests. */
+    /** The app's store, for the browser console and e2e tests. Writes bypass the app's cache, and show after a reload. */
     store: Store;
     /** Read once at start-up. It carries initial rows, which are too large for a URL. */
     fakeStoreOptions?: FakeStoreOptions;

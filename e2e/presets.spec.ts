@@ -70,7 +70,7 @@ test('a full disk keeps the typed name and leaves the simulator running', async 
 });
 
 test('a slow read of the presets shows a spinner instead of the empty message', async ({ page }) => {
-  await openApp(page, { fakeStore: {} });
+  await openApp(page, { fakeStore: { shouldFailPrefetch: true } });
   const pendingRead = await page.evaluateHandle(() => {
     const deferred = Promise.withResolvers<never[]>();
     window.store.listPresets = () => deferred.promise;
@@ -86,7 +86,7 @@ test('a slow read of the presets shows a spinner instead of the empty message', 
 });
 
 test('a failed read of the presets offers Retry', async ({ page }) => {
-  await openApp(page, { fakeStore: { presets: [createPreset()] } });
+  await openApp(page, { fakeStore: { presets: [createPreset()], shouldFailPrefetch: true } });
   await failNextStoreCall(page, 'readFailed');
   await tapButton(page, 'Presets');
   await expect(page.getByText('Could not load your presets.')).toBeVisible();

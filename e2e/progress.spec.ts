@@ -33,6 +33,7 @@ test('an attempt interrupted by a relaunch is abandoned and sets no best score',
 test('cleared progress stays cleared after a relaunch', async ({ page }) => {
   await openApp(page);
   await page.evaluate((attempts) => Promise.all(attempts.map(window.store.saveAttempt)), ATTEMPTS);
+  await page.reload();
   await openProgress(page);
 
   await page.getByRole('button', { name: 'Clear all' }).tap();
@@ -57,7 +58,7 @@ test('the summary follows a swipe to delete and its Undo', async ({ page }) => {
 });
 
 test('a failed read of the history offers Retry', async ({ page }) => {
-  await openApp(page, { fakeStore: { attempts: ATTEMPTS } });
+  await openApp(page, { fakeStore: { attempts: ATTEMPTS, shouldFailPrefetch: true } });
   await failNextStoreCall(page, 'readFailed');
   await openProgress(page);
   await expect(page.getByText('Could not load your progress.')).toBeVisible();

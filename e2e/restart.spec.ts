@@ -16,6 +16,7 @@ test('Restart recovers from a render error with the stored data intact', async (
   await page.evaluate((preset) => window.store.savePreset(preset), createPreset());
   await page.evaluate((attempt) => window.store.saveAttempt(attempt), createAttempt());
   const expectedData = await readStoredData(page);
+  await page.reload();
   await crashProgressScreen(page);
 
   await pressButton(page, 'Restart');

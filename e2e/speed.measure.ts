@@ -4,8 +4,9 @@ import { serializeAttempt, serializePreset } from '@/storage/rows';
 import { createAttempt, createPreset, createTimestamp } from '@test/record-factories';
 
 import { openApp, pressButton } from './support';
+import { waitForPrefetch } from './support/app';
 import { getAlarmBanner, getReadout, getSettingTile, loadPatient } from './support/simulator';
-import { createLaunchTimer, timeDrag, timeKeyPress, timeTap } from './support/timing';
+import { createLaunchTimer, timeDrag, timeKeyPress, timeListRead, timeTap } from './support/timing';
 import { printTimingTable, recordFrames, recordResponses } from './support/timing-table';
 import { beginTutorial } from './support/tutorials';
 
@@ -24,18 +25,15 @@ const TOPIC_CARD = '[role=button][aria-label^="Volume control"]';
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 
-/** Discards the mounted tabs and the cached lists, so that the next opening is a first one. */
+/** Discards the mounted tabs, so that the next opening is a first one. */
 async function relaunchApp(page: Page) {
   await page.reload();
   await page.locator(WAVEFORMS).waitFor();
-  // Starts the worker and compiles the WASM build of SQLite, which a phone does not have to do.
-  await page.evaluate(() => window.executeSql('SELECT 1'));
+  await waitForPrefetch(page);
 }
 
 async function insertRows(page: Page, table: string, rows: object[]) {
   const tuples = rows.map((row) => `('${Object.values(row).join("', '")}')`);
-  // The first read creates the tables.
-  await page.evaluate(() => window.store.listPresets());
   await page.evaluate(
     (sql) => window.executeSql(sql),
     `INSERT INTO ${table} (${Object.keys(rows[0])}) VALUES ${tuples}`,
@@ -151,6 +149,7 @@ for (const rowCount of [10, 1000]) {
     await recordResponses(
       page,
       () => relaunchApp(page),
+      [`${name}: background read`, () => timeListRead(page, 'listPresets')],
       [`${name}: screen`, () => timeTap(getButton(page, 'Presets'), HEADING)],
       () => relaunchApp(page),
       [`${name}: rows`, () => timeTap(getButton(page, 'Presets'), PRESET_ROW)],
@@ -177,7 +176,8 @@ for (const rowCount of [50, 5000]) {
     await recordResponses(
       page,
       () => relaunchApp(page),
-      [`${name}: Tutorials tab`, () => timeTap(getTab(page, 'Tutorials'), TUTORIAL_CARD)],
+      [`${name}: background read`, () => timeListRead(page, 'listAttempts')],
+      [`${name}: Tutorials tab`, () => timeTap(getTab(page, 'Tutorials'), '[role=button][aria-label*=Best]')],
       () => relaunchApp(page),
       [`${name}: screen`, () => timeTap(getTab(page, 'Progress'), HEADING)],
       () => relaunchApp(page),

@@ -2,7 +2,7 @@ import { fireEvent, fireEventAsync, render, screen } from '@testing-library/reac
 import * as SplashScreen from 'expo-splash-screen';
 
 import { createFakeStore } from '@test/fake-store';
-import { renderApp } from '@test/render-app';
+import { renderApp, TEST_APP_VERSION } from '@test/render-app';
 
 import { App } from './App';
 
@@ -17,6 +17,15 @@ it('holds the splash screen until the first screen is laid out', async () => {
   fireEvent(acceptButton, 'layout');
 
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+it.each(['listPresets', 'listAttempts'])('calls %s before any list is opened', async (methodName) => {
+  const store = createFakeStore({ prefs: { disclaimerAcceptedVersion: TEST_APP_VERSION } });
+  const readList = jest.spyOn(store, methodName);
+
+  await renderApp({ store });
+
+  expect(readList).toHaveBeenCalledTimes(1);
 });
 
 it.each([

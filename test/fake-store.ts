@@ -9,6 +9,8 @@ export type FakeFailure = 'storageFull' | 'writeFailed' | 'readFailed';
 export interface FakeStoreOptions {
   /** Latency of every call. */
   delayMs?: number;
+  /** Rejects the two list reads of the app's launch, so that the first screen to need a list reads it. */
+  shouldFailPrefetch?: boolean;
   /** Initial contents, as left by an earlier run of the app. Lists are given newest first. */
   presets?: Preset[];
   attempts?: Attempt[];
@@ -24,6 +26,7 @@ export function createFakeStore(options: FakeStoreOptions = {}): FakeStore {
   let presets = options.presets ?? [];
   let attempts = (options.attempts ?? []).map(abandonIfInProgress);
   let prefs = { ...DEFAULT_PREFS, ...options.prefs };
+  const prefetchFailures: FakeFailure[] = options.shouldFailPrefetch ? ['readFailed', 'readFailed'] : [];
   const readFailures: FakeFailure[] = [];
   const writeFailures: FakeFailure[] = [];
 
@@ -33,8 +36,8 @@ export function createFakeStore(options: FakeStoreOptions = {}): FakeStore {
     if (failure) throw new Error(`Fake store failure: ${failure}`);
   }
 
-  async function readValue<Value>(getValue: () => Value): Promise<Value> {
-    await simulateCall(readFailures.shift());
+  async function readValue<Value>(getValue: () => Value, failure = readFailures.shift()): Promise<Value> {
+    await simulateCall(failure);
     return getValue();
   }
 
@@ -44,11 +47,11 @@ export function createFakeStore(options: FakeStoreOptions = {}): FakeStore {
   }
 
   return {
-    listPresets: () => readValue(() => presets),
+    listPresets: () => readValue(() => presets, prefetchFailures.shift()),
     savePreset: (preset) => writeValue(() => (presets = upsertItem(presets, preset, 'createdAt'))),
     renamePreset: (id, name, updatedAt) => writeValue(() => (presets = patchItem(presets, id, { name, updatedAt }))),
     deletePreset: (id) => writeValue(() => (presets = removeItem(presets, id))),
-    listAttempts: () => readValue(() => attempts),
+    listAttempts: () => readValue(() => attempts, prefetchFailures.shift()),
     saveAttempt: (attempt) => writeValue(() => (attempts = upsertItem(attempts, attempt, 'startedAt'))),
     deleteAttempt: (id) => writeValue(() => (attempts = removeItem(attempts, id))),
     clearAttempts: () => writeValue(() => (attempts = [])),

@@ -22,7 +22,7 @@ const COMPLETED_COURSE_ATTEMPTS = TUTORIALS.map(({ id }) => createAttempt({ id, 
 export const STORAGE_SCENES: SceneGroup[] = [
   {
     name: 'presets',
-    launchOptions: createRelaunchOptions({ presets: PRESETS }),
+    launchOptions: createRelaunchOptions({ presets: PRESETS, shouldFailPrefetch: true }),
     scenes: {
       save: (page) => pressButtons(page, 'Save preset'),
       async 'name-too-long'(page) {
@@ -50,7 +50,7 @@ export const STORAGE_SCENES: SceneGroup[] = [
   },
   {
     name: 'progress',
-    launchOptions: createRelaunchOptions({ attempts: ATTEMPTS }),
+    launchOptions: createRelaunchOptions({ attempts: ATTEMPTS, shouldFailPrefetch: true }),
     scenes: {
       async 'read-error'(page) {
         await failNextStoreCall(page, 'readFailed');
@@ -98,7 +98,7 @@ export const STORAGE_SCENES: SceneGroup[] = [
   },
   {
     name: 'loading',
-    launchOptions: createRelaunchOptions(),
+    launchOptions: createRelaunchOptions({ shouldFailPrefetch: true }),
     scenes: {
       async presets(page) {
         await blockStoreRead(page, 'listPresets');

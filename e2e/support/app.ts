@@ -27,10 +27,17 @@ export async function acceptDisclaimer(page: Page) {
   await expect(acceptButton).toBeHidden();
 }
 
+/** The real store finishes its reads in order, so a further read ends after those of the launch. */
+export async function waitForPrefetch(page: Page) {
+  await page.evaluate(async () => void (await window.store.listPresets()));
+}
+
 /** Loads a fresh install and accepts the disclaimer. */
 export async function openApp(page: Page, options?: LaunchOptions) {
   await launchApp(page, options);
   await acceptDisclaimer(page);
+  // A reload while expo-sqlite's web worker creates its pool of files would leave too few of them.
+  if (!options?.fakeStore) await waitForPrefetch(page);
 }
 
 /** Requires the `fakeStore` launch option. */

@@ -46,7 +46,8 @@ async function traceResponse(page: Page, sendInput: () => Promise<unknown>): Pro
 /** From the touch until the visible elements that match `resultSelector` have appeared or changed. */
 export async function timeTap(control: Locator, resultSelector: string) {
   const page = control.page();
-  await control.scrollIntoViewIfNeeded();
+  // Scrolls to the control and waits until nothing covers it.
+  await control.tap({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
   await page.evaluate(markResponse, { resultSelector, eventType: 'pointerdown' });
   return traceResponse(page, () => page.touchscreen.tap(x + width / 2, y + height / 2));
@@ -71,6 +72,17 @@ export async function timeDrag(control: Locator, resultSelector: string) {
   const timing = await traceResponse(page, () => page.mouse.move(x + 0.8 * width, y + height / 2));
   await page.mouse.up();
   return timing;
+}
+
+/** Repeats the read and validation that the app starts at launch. */
+export function timeListRead(page: Page, methodName: 'listPresets' | 'listAttempts') {
+  return traceResponse(page, () =>
+    page.evaluate(async (name) => {
+      performance.mark('input');
+      await window.store[name]();
+      performance.mark('response');
+    }, methodName),
+  );
 }
 
 /** Returns a function that times a reload, from the creation of the document. */

@@ -7,6 +7,7 @@ import { SimulatorScreen } from '@/modules/simulator';
 import { TutorialsScreen } from '@/modules/tutorials';
 import type { HomeTabParams } from '@/shared/routes';
 import { Icon, type IconName } from '@/shared/ui/Icon';
+import { usePrefetchLists } from '@/storage';
 
 import { TabBar } from './TabBar';
 
@@ -17,6 +18,8 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 }
 
 export function HomeTabs(): ReactElement {
+  usePrefetchLists();
+
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Simulator" component={SimulatorScreen} options={createTabOptions('pulse')} />

@@ -34,6 +34,15 @@ export function useAttempts(): StoredList<Attempt> {
   return useStoredList(useCachedStore().attemptCache);
 }
 
+/** Reads both lists in the background, so that their screens wait for neither the database nor the validation. */
+export function usePrefetchLists(): void {
+  const { presetCache, attemptCache } = useCachedStore();
+  useEffect(() => {
+    presetCache.loadItems();
+    attemptCache.loadItems();
+  }, [presetCache, attemptCache]);
+}
+
 function useStoredList<Item>({ state, loadItems }: ListCache<Item>): StoredList<Item> {
   const listState = useStore(state);
   useEffect(() => loadItems(), [loadItems]);

@@ -1,4 +1,4 @@
-export { useAttempts, usePrefs, usePresets, useStorage, useUpdatePrefs } from './hooks';
+export { useAttempts, usePrefetchLists, usePrefs, usePresets, useStorage, useUpdatePrefs } from './hooks';
 export { type AppPrefs, type Co2Unit, type SweepSpeed } from './prefs';
 export type { Attempt, Preset } from './records';
 export type { Store } from './store';
