@@ -7,10 +7,13 @@ export type SkiaLibrary = Pick<typeof SkiaPackage, 'Skia' | 'PaintStyle' | 'Stro
 
 const DASH_INTERVALS = [4, 3];
 
-/** A canvas copies what it draws, so each paint and path is disposed of as soon as it is used. */
+/** Creating a paint takes more native calls than drawing a shape. The theme's few styles bound the size of the cache. */
+const paintsByStyle = new Map<string, SkiaPackage.SkPaint>();
+
+/** A canvas copies what it draws, so each path is disposed of as soon as it is used. */
 export function paintShapes(library: SkiaLibrary, canvas: SkiaPackage.SkCanvas, shapes: readonly Shape[]): void {
   for (const shape of shapes) {
-    const paint = createPaint(library, shape);
+    const paint = getPaint(library, shape);
     if (shape.kind === 'circle') {
       canvas.drawCircle(shape.center.x, shape.center.y, shape.radius, paint);
     } else {
@@ -18,8 +21,14 @@ export function paintShapes(library: SkiaLibrary, canvas: SkiaPackage.SkCanvas, 
       canvas.drawPath(path, paint);
       path.dispose();
     }
-    paint.dispose();
   }
+}
+
+function getPaint(library: SkiaLibrary, shape: Shape): SkiaPackage.SkPaint {
+  const stroke = shape.kind === 'line' ? `${shape.width} ${shape.isDashed}` : 'fill';
+  const style = `${shape.color} ${shape.opacity} ${stroke}`;
+  if (!paintsByStyle.has(style)) paintsByStyle.set(style, createPaint(library, shape));
+  return paintsByStyle.get(style)!;
 }
 
 function createPaint({ Skia, PaintStyle, StrokeCap, StrokeJoin }: SkiaLibrary, shape: Shape): SkiaPackage.SkPaint {
