@@ -12,7 +12,7 @@ const TICK_OFFSET = 2;
 const TICK_LENGTH = 3;
 const LABEL_OFFSET = 11.5;
 const MIN_LABEL_SPACING = 44;
-const TICKS_PER_LABEL_OPTIONS = [1, 2, 5, 10, 20];
+const TICKS_PER_LABEL_OPTIONS = [1, 2, 5, 10, 20, 30];
 const MAX_TICKS_PER_LABEL = 60;
 
 const SECONDS = { durationS: 1, symbol: 's' };

@@ -40,6 +40,15 @@ it('leaves a short frozen panel to the traces and the Loops button', async () =>
   expect(screen.getByRole('button')).toHaveAccessibleName('Show loops');
 });
 
+it('keeps the vital signs of a frozen panel that is short but wide', async () => {
+  const session = createSession();
+  session.setFrozen(true);
+
+  await renderMonitor({ session }, { width: 650, height: 260 });
+
+  expect(screen.getByText('112/67')).toBeOnTheScreen();
+});
+
 it('highlights a number in alarm', async () => {
   await renderMonitor({ session: createSession('ards', { fio2: 0.21 }) });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { limitLabelScale } from '@/shared/charts/label-scale';
 import { MeasuredView } from '@/shared/charts/MeasuredView';
 import type { Size } from '@/shared/charts/scene';
 import { space } from '@/shared/theme';
@@ -8,6 +9,7 @@ import { space } from '@/shared/theme';
 import { useSessionState } from '../session/SessionProvider';
 import { VentilatorStrip, type VentilatorStripVariant } from './bedside/VentilatorStrip';
 import { VitalSigns, type VitalSignsVariant } from './bedside/VitalSigns';
+import { hasRoomBesideLanes } from './frozen/frozen-arrangement';
 import { FrozenTraces } from './frozen/FrozenTraces';
 import { SweepChart } from './live/SweepChart';
 import { useLaneTemplates } from './use-lane-templates';
@@ -23,6 +25,7 @@ const MIN_HEIGHT_WITH_STRIP = 236;
 
 const MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS = 300;
 
+/** Three lines for each vital sign and two rows of readouts, at a font scale of 1. */
 const MIN_REGULAR_HEIGHT = 380;
 
 const MIN_LARGE_SIZE: Size = { width: 560, height: 520 };
@@ -40,18 +43,25 @@ export function BedsideMonitor(): ReactElement {
 }
 
 function FrozenMonitor({ size }: { size: Size }): ReactElement {
+  const isWide = hasRoomBesideLanes(size);
+  const vitalSigns = <VitalSigns variant="row" />;
+
   return (
     <>
-      <FrozenTraces kind="bedside" channels={FROZEN_CHANNELS} />
-      {size.height >= MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS && <VitalSigns variant="row" />}
+      <FrozenTraces kind="bedside" channels={FROZEN_CHANNELS} loopsFooter={isWide && vitalSigns} />
+      {!isWide && size.height >= MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS && vitalSigns}
     </>
   );
 }
 
-function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
+function chooseVariants(
+  { width, height }: Size,
+  fontScale: number,
+): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
   if (height < MIN_COMPACT_HEIGHT) return { vitalSigns: 'grid' };
   if (height < MIN_HEIGHT_WITH_STRIP) return { vitalSigns: 'compactColumn' };
-  if (height < MIN_REGULAR_HEIGHT) return { vitalSigns: 'compactColumn', strip: 'compact' };
+  if (height < MIN_REGULAR_HEIGHT * limitLabelScale(fontScale))
+    return { vitalSigns: 'compactColumn', strip: 'compact' };
   if (height > TALL_ASPECT_RATIO * width) return { vitalSigns: 'column', strip: 'tall' };
   const isLarge = width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height;
   return { vitalSigns: isLarge ? 'largeColumn' : 'column', strip: 'regular' };
@@ -59,7 +69,7 @@ function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVarian
 
 function LiveMonitor({ size }: { size: Size }): ReactElement {
   const lanes = useLaneTemplates(MONITOR_CHANNELS);
-  const variants = chooseVariants(size);
+  const variants = chooseVariants(size, useWindowDimensions().fontScale);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -23,7 +23,7 @@ import { findBreathAt, findInitialCursorIndex, readFrozenBreaths, type FrozenBre
 import { FrozenHeader } from './FrozenHeader';
 import { FrozenLoops } from './FrozenLoops';
 
-type FrozenTracesProps = { kind: ChartKind; channels: readonly LaneChannel[] };
+type FrozenTracesProps = { kind: ChartKind; channels: readonly LaneChannel[]; loopsFooter?: ReactNode };
 
 type FrozenChartsProps = {
   kind: ChartKind;
@@ -33,6 +33,7 @@ type FrozenChartsProps = {
   breaths: readonly FrozenBreath[];
   summary: string;
   arrangement: FrozenArrangement;
+  loopsFooter: ReactNode;
 };
 
 /** Heights relative to that of the breath selector and loops. */
@@ -42,7 +43,7 @@ const TIME_AXIS_FLEX = 0.12;
 const SCREEN_READER_STEP_TICKS = convertSecondsToTicks(0.1);
 
 /** The newest samples of `channels`, which include pressure, in time order, with a cursor and its breath's loops. */
-export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElement {
+export function FrozenTraces({ kind, channels, loopsFooter }: FrozenTracesProps): ReactElement {
   const { sweepSpeed, co2Unit } = usePrefs();
   const templates = useLaneTemplates(channels);
   // The buffer changes only together with the snapshot, so what is read from the pair can be memoised.
@@ -65,6 +66,7 @@ export function FrozenTraces({ kind, channels }: FrozenTracesProps): ReactElemen
           breaths={breaths}
           summary={describeChart(kind, source.snapshot.readouts, co2Unit)}
           arrangement={chooseArrangement(size, lanes.length)}
+          loopsFooter={loopsFooter}
         />
       )}
     </MeasuredView>
@@ -79,6 +81,7 @@ function FrozenCharts({
   breaths,
   summary,
   arrangement,
+  loopsFooter,
 }: FrozenChartsProps): ReactElement {
   const [cursorIndex, setCursorIndex] = useState(() => findInitialCursorIndex(breaths, countAxisSamples(timeAxis)));
   const [areLoopsRequested, setLoopsRequested] = useState(false);
@@ -129,6 +132,7 @@ function FrozenCharts({
           {areLoopsVisible && (
             <FrozenLoops breaths={breaths} breath={findBreathAt(breaths, cursorIndex)} cursorIndex={cursorIndex} />
           )}
+          {loopsFooter}
         </View>
       </View>
     </>
