@@ -41,6 +41,11 @@ export function completeSettings(settings: VentSettings, patient: { modeDefaults
   return { ...patient.modeDefaults, ...settings };
 }
 
+/** Whether the mode's mandatory breaths are volume-controlled. */
+export function hasConstantFlow({ mode, simvMandatoryType }: CompleteSettings): boolean {
+  return mode === 'VCV' || (mode === 'SIMV' && simvMandatoryType === 'volume');
+}
+
 const TIMING_KEYS = ['rateBpm', 'inspTimeS'] as const;
 const BASELINE_KEYS = ['peepCmH2O', 'fio2', 'triggerFlowLpm'] as const;
 

@@ -1,3 +1,5 @@
+import { hasConstantFlow } from '@/engine';
+
 import { computeMean } from '../outcome/averages';
 import { isEstimated, type Outcome } from '../outcome/outcome';
 import {
@@ -17,9 +19,8 @@ const MINOR_FRACTION = 0.34;
 const UNEXPLAINED_WEIGHT = 0.5;
 
 /** For a passive patient, in whom SIMV gives only mandatory breaths and PSV only backup breaths. */
-function hasConstantFlow({ scenario }: Outcome): boolean {
-  const { mode, simvMandatoryType } = scenario.settings;
-  return mode === 'VCV' || mode === 'PSV' || (mode === 'SIMV' && simvMandatoryType === 'volume');
+function hasVolumeBreaths({ scenario }: Outcome): boolean {
+  return hasConstantFlow(scenario.settings) || scenario.settings.mode === 'PSV';
 }
 
 function computePeakFlow({ breaths }: Outcome): number {
@@ -43,14 +44,14 @@ function explainPeakPressure(higher: SideOutcome, lower: SideOutcome): string {
   const resistance = higher.scenario.patient.resistanceCmH2OPerLps;
   const otherResistance = lower.scenario.patient.resistanceCmH2OPerLps;
   const flowRatio = computePeakFlow(higher) / computePeakFlow(lower);
-  if (hasConstantFlow(higher) && hasConstantFlow(lower)) {
+  if (hasVolumeBreaths(higher) && hasVolumeBreaths(lower)) {
     if (Math.abs(flowRatio - 1) <= SAME_FLOW_TOLERANCE && isClearlyGreater(resistance, otherResistance)) {
       return 'at the same flow, the extra load is resistance';
     }
     if (isClearlyGreater(flowRatio, 1) && resistance <= otherResistance) {
       return 'its faster flow spends more pressure in the airways';
     }
-  } else if (hasConstantFlow(higher) && isSamePatient(higher, lower)) {
+  } else if (hasVolumeBreaths(higher) && isSamePatient(higher, lower)) {
     return `its flow is constant to the end of inspiration, while ${lower.side}’s slows as the lungs fill`;
   }
   return 'the wider gap is pressure spent moving gas, not stretching the lungs';
@@ -120,7 +121,7 @@ export function describeDistension(contrasts: Contrasts): Statement | null {
     : `The plateau is higher in ${higher.side} (Pplat ${descendingText})`;
   // Where pressure is set, the volume and the mechanics are not the cause of the pressure.
   const isVolumeTargeted =
-    hasConstantFlow(higher) || (higher.scenario.settings.mode === 'PRVC' && !higher.isPressureLimited);
+    hasVolumeBreaths(higher) || (higher.scenario.settings.mode === 'PRVC' && !higher.isPressureLimited);
   const listCauses = isDrivingPressureMain ? listDrivingPressureCauses : listPlateauCauses;
   return { text: appendCauses(statement, isVolumeTargeted ? listCauses(higher, lower) : []), importance };
 }

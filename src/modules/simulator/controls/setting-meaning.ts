@@ -1,5 +1,6 @@
 import {
   computeSetIeRatio,
+  hasConstantFlow,
   validateSettings,
   type CompleteSettings,
   type NumericSettingKey,
@@ -13,15 +14,14 @@ export function hasInverseRatioWarning(key: NumericSettingKey, settings: Complet
 }
 
 function describeTiming(key: 'rateBpm' | 'inspTimeS', settings: CompleteSettings, patient: PatientProfile): string {
-  const { mode, rateBpm, inspTimeS, tidalVolumeMl, simvMandatoryType } = settings;
+  const { mode, rateBpm, inspTimeS, tidalVolumeMl } = settings;
   const ratio = `I:E ${formatIeRatio(computeSetIeRatio(settings))}`;
   if (hasInverseRatioWarning(key, settings)) return `Inverse ${ratio} can trap gas`;
 
   // A patient who triggers above the set rate has a shorter expiration than the settings give.
   const qualifiedRatio = patient.spontRateBpm > rateBpm ? `Set ${ratio}` : ratio;
   const periodS = 60 / rateBpm;
-  const hasConstantFlow = mode === 'VCV' || (mode === 'SIMV' && simvMandatoryType === 'volume');
-  if (key === 'inspTimeS' && hasConstantFlow) {
+  if (key === 'inspTimeS' && hasConstantFlow(settings)) {
     return `${qualifiedRatio} · flow ${formatNumber((tidalVolumeMl / 1000 / inspTimeS) * 60, 0)} L/min`;
   }
   if (key === 'rateBpm' && mode === 'SIMV') return `A mandatory breath every ${formatNumber(periodS, 1)} s`;
