@@ -16,7 +16,7 @@ const hasSquareFlow = (simulation) =>
   new Set(readLastBreath(simulation, 'flow').inspiration.map(Math.round)).size === 1;
 const areSupportedBreathsLarger = (simulation) =>
   listRecentBreaths(simulation, 'supported')[0].vteMl > listRecentBreaths(simulation, 'assisted')[0].vteMl;
-const negate = (predicate) => (simulation) => !predicate(simulation);
+const negatePredicate = (predicate) => (simulation) => !predicate(simulation);
 
 /** A level plateau has reached nearly its end-tidal value a third of the way through expiration. */
 function hasLevelCo2Plateau(simulation) {
@@ -34,7 +34,7 @@ export const TOPIC_CASES = {
   'breath-phases': [
     { quoted: { totalRate: 13 }, predicate: hasSquareFlow },
     { settings: { rateBpm: 6 }, quoted: { totalRate: 13 }, predicate: hasOnlyBreaths('assisted') },
-    { settings: { mode: 'PCV' }, quoted: { pip: 11 }, predicate: negate(hasSquareFlow) },
+    { settings: { mode: 'PCV' }, quoted: { pip: 11 }, predicate: negatePredicate(hasSquareFlow) },
   ],
   vcv: [
     { quoted: { vte: 500, pip: 19, pplat: 15 }, predicate: hasSquareFlow },
@@ -52,7 +52,7 @@ export const TOPIC_CASES = {
     { treatment: 'withdrawTube', waitS: 60, quoted: { pip: 16 }, predicate: (simulation) => Math.max(...readLastSeconds(simulation, 'volume', 60)) > 750 },
   ],
   simv: [
-    { waitS: 30, quoted: { totalRate: 13 }, predicate: negate(areSupportedBreathsLarger) },
+    { waitS: 30, quoted: { totalRate: 13 }, predicate: negatePredicate(areSupportedBreathsLarger) },
     { settings: { pressureSupportCmH2O: 12 }, predicate: areSupportedBreathsLarger },
     { settings: { rateBpm: 13 }, quoted: { totalRate: 13 }, predicate: hasOnlyBreaths('assisted') },
   ],
@@ -86,7 +86,7 @@ export const TOPIC_CASES = {
   ],
   'pressure-volume-loop': [
     { quoted: { vte: 750, pplat: 42 }, predicate: hasFinding('overdistension') },
-    { settings: { tidalVolumeMl: 400 }, quoted: { pplat: 25 }, predicate: negate(hasFinding('overdistension')) },
+    { settings: { tidalVolumeMl: 400 }, quoted: { pplat: 25 }, predicate: negatePredicate(hasFinding('overdistension')) },
     { settings: { peepCmH2O: 20 }, quoted: { pplat: 37 }, predicate: hasFinding('overdistension') },
   ],
   'flow-volume-loop': [
@@ -96,11 +96,11 @@ export const TOPIC_CASES = {
   ],
   asynchrony: [
     { quoted: { totalRate: 9, vte: 750 }, predicate: hasMissedEfforts },
-    { settings: { pressureSupportCmH2O: 14 }, quoted: { vte: 420, totalRate: 18 }, predicate: negate(hasMissedEfforts) },
+    { settings: { pressureSupportCmH2O: 14 }, quoted: { vte: 420, totalRate: 18 }, predicate: negatePredicate(hasMissedEfforts) },
   ],
   capnogram: [
     { quoted: { etco2: 36 }, predicate: hasLevelCo2Plateau },
-    { complication: 'bronchospasm', quoted: { etco2: 39 }, predicate: negate(hasLevelCo2Plateau) },
+    { complication: 'bronchospasm', quoted: { etco2: 39 }, predicate: negatePredicate(hasLevelCo2Plateau) },
     { quoted: { paco2: 49 } },
   ],
   'peep-and-oxygenation': [

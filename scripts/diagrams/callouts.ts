@@ -16,18 +16,18 @@ const ANCHOR_RADIUS = 2;
 const CANDIDATE_DISTANCES = [20, 24, 29, 36];
 const CANDIDATE_ANGLE_COUNT = 24;
 /** How far a callout's centre may lie above its plot, in the free part of the title row. */
-const TITLE_ROW_REACH = 8;
+const TITLE_ROW_OVERLAP = 8;
 /** A leader necessarily touches its own trace this close to the anchor. */
 const LEADER_ROOT_LENGTH = 5;
 const LEADER_CLEARANCE = 2;
-/** In points of leader length: the cost of each blocked point of a leader, and the most that open space earns. */
+/** In points of leader length: the cost of each blocked point of a leader, and the largest discount for free space. */
 const BLOCKED_LEADER_COST = 4;
-const MAX_SPACE_REWARD = 8;
+const MAX_SPACE_DISCOUNT = 8;
 /** An upper bound on Inter's mean advance, in ems. */
 const CHARACTER_WIDTH_EM = 0.62;
 const GRID_COLORS: readonly string[] = [panelColors.grid, panelColors.zeroLine];
 
-/** A numbered disc for each anchor, clear of every trace and label of `scene`. Throws where there is no room. */
+/** A numbered disc for each anchor, clear of every trace and label of `scene`. Throws if no position is free. */
 export function buildCallouts(scene: Scene, anchorPoints: readonly AnchorPoint[]): Scene {
   const obstacles: Obstacles = {
     tracePoints: scene.shapes.flatMap((shape) =>
@@ -48,13 +48,16 @@ export function buildCallouts(scene: Scene, anchorPoints: readonly AnchorPoint[]
 }
 
 function findBestCenter({ point, plot }: AnchorPoint, { tracePoints, rects }: Obstacles): Point | undefined {
-  const reach = Math.max(...CANDIDATE_DISTANCES) + CALLOUT_RADIUS + MAX_SPACE_REWARD;
-  const obstacles = { rects, tracePoints: tracePoints.filter((each) => computeDistance(point, each) <= reach) };
+  const searchRadius = Math.max(...CANDIDATE_DISTANCES) + CALLOUT_RADIUS + MAX_SPACE_DISCOUNT;
+  const obstacles = {
+    rects,
+    tracePoints: tracePoints.filter((tracePoint) => computeDistance(point, tracePoint) <= searchRadius),
+  };
   const bounds = {
     x: plot.x + CALLOUT_RADIUS,
-    y: plot.y - TITLE_ROW_REACH,
+    y: plot.y - TITLE_ROW_OVERLAP,
     width: plot.width - 2 * CALLOUT_RADIUS,
-    height: plot.height + TITLE_ROW_REACH - CALLOUT_RADIUS,
+    height: plot.height + TITLE_ROW_OVERLAP - CALLOUT_RADIUS,
   };
   return listCandidates(point)
     .filter((center) => computeRectDistance(center, bounds) === 0)
@@ -65,13 +68,13 @@ function findBestCenter({ point, plot }: AnchorPoint, { tracePoints, rects }: Ob
         .slice(LEADER_ROOT_LENGTH)
         .filter((leaderPoint) => computeObstacleDistance(leaderPoint, obstacles) < LEADER_CLEARANCE).length;
       const cost =
-        computeDistance(point, center) + BLOCKED_LEADER_COST * blockedCount - Math.min(freeSpace, MAX_SPACE_REWARD);
+        computeDistance(point, center) + BLOCKED_LEADER_COST * blockedCount - Math.min(freeSpace, MAX_SPACE_DISCOUNT);
       return [{ center, cost: Math.round(cost) }];
     })
     .sort((first, second) => first.cost - second.cost)[0]?.center;
 }
 
-/** Anticlockwise from the upper right, which therefore wins a tie. */
+/** Anticlockwise from the upper right, which therefore has priority at equal cost. */
 function listCandidates(origin: Point): Point[] {
   return CANDIDATE_DISTANCES.flatMap((distance) =>
     Array.from({ length: CANDIDATE_ANGLE_COUNT }, (_, index) => {

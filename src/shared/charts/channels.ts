@@ -105,7 +105,7 @@ export function createChannelLane(
 ): Lane {
   const format = getChannelFormat(channel);
   const series = [{ values, color: format.color, variant: format.variant }, ...otherSeries];
-  return { ...format, series, scale: format.fitScale(computeExtent(...series.map((each) => each.values))) };
+  return { ...format, series, scale: format.fitScale(computeExtent(...series.map((oneSeries) => oneSeries.values))) };
 }
 
 export function createReferenceSeries(values: ArrayLike<number>, name?: string): Series {

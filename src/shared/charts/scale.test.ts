@@ -11,8 +11,8 @@ it.each([
   ['gives a peak on a round value the next range', { min: 0, max: 399.999 }, { min: 0, max: 600 }],
   ['crosses a power of ten', { min: 0, max: 850 }, { min: 0, max: 1000 }],
   ['ignores a negligible dip', { min: -5, max: 500 }, { min: 0, max: 600 }],
-  ['makes room for a small negative value', { min: -3, max: 35 }, { min: -10, max: 40 }],
-  ['makes room for a large negative value', { min: -700, max: 500 }, { min: -800, max: 600 }],
+  ['extends for a small negative value', { min: -3, max: 35 }, { min: -10, max: 40 }],
+  ['extends for a large negative value', { min: -700, max: 500 }, { min: -800, max: 600 }],
 ])('fitZeroBasedScale %s', (_, extent, expected) => {
   expect(fitZeroBasedScale(extent, 20)).toEqual(expected);
 });

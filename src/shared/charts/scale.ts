@@ -5,7 +5,7 @@ const ROUND_MANTISSAS = [1, 1.5, 2, 3, 4, 6, 8];
 /** Keeps a peak that equals a round value, such as a set volume, from switching ranges on rounding error. */
 const HEADROOM_FACTOR = 1.02;
 
-/** A dip below zero of less than this fraction of the range is thinner than a trace, and gets no room. */
+/** A dip below zero of less than this fraction of the range is thinner than a trace, and does not extend the scale. */
 const NEGLIGIBLE_FRACTION = 0.03;
 
 const MIN_NEGATIVE_FRACTION = 0.25;

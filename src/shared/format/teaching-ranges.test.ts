@@ -31,7 +31,7 @@ it('keeps the range for auto-PEEP when APRV is used in obstructed lungs', () => 
   expect(getRange('autoPeep', 'acute-asthma', { mode: 'APRV' })).toEqual({ max: 5 });
 });
 
-it('judges permissive hypercapnia by pH', () => {
+it('evaluates permissive hypercapnia by pH', () => {
   expect(getRange('paco2', 'acute-asthma')).toBeNull();
   expect(getRange('ph', 'acute-asthma')).toEqual({ min: 7.2, max: 7.45 });
 });

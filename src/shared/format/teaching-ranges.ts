@@ -26,7 +26,7 @@ const ADULT_RANGES: RangeTable = {
   meanBp: { min: LOW_MEAN_BP_MMHG },
 };
 
-/** Where CO2 is allowed to rise, or bicarbonate is abnormal, ventilation is judged by pH and not by PaCO2. */
+/** Where CO2 is allowed to rise, or bicarbonate is abnormal, ventilation is evaluated by pH and not by PaCO2. */
 function createPhGuidedRanges(minPh: number): RangeTable {
   return { ph: { min: minPh, max: 7.45 }, paco2: null };
 }
@@ -53,7 +53,7 @@ const RANGES_BY_PATIENT_ID: Record<string, RangeTable> = {
   },
 };
 
-/** APRV inverts the ratio and traps gas on purpose. In obstructed lungs that is still a hazard. */
+/** APRV inverts the ratio and traps gas by design. In obstructed lungs that is still a hazard. */
 const APRV_RANGES: RangeTable = { autoPeep: null, ieRatio: null };
 
 /** What the app teaches as the aim for this patient in this mode, or null where it teaches none. */

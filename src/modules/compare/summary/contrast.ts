@@ -92,5 +92,5 @@ export function getSideStatus({ higher, lower }: Contrast, side: Side): RangeSta
 
 export type Statement = { text: string; importance: number };
 
-/** Returns null if it has nothing notable and true to say. */
+/** Returns null if the rule does not apply or the difference is not notable. */
 export type StatementRule = (contrasts: Contrasts) => Statement | null;

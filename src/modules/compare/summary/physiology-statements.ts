@@ -12,7 +12,7 @@ import {
 import { getSideStatus, type Contrasts, type Statement } from './contrast';
 import { computeMeanBpDrop, isSameAgeGroup, isSamePatient } from './evidence';
 
-/** A difference in MAP that the patients brought with them says little about their ventilation. */
+/** Scales the importance of a difference in MAP that comes from `baseMap` and not from ventilation. */
 const BASELINE_MEAN_BP_WEIGHT = 0.25;
 /** Shock raises no alarm, and would otherwise lose its place to the much larger differences in airway pressure. */
 const HYPOTENSION_WEIGHT = 3;

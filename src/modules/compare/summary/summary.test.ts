@@ -8,7 +8,7 @@ import { isEstimated } from '../outcome/outcome';
 import { OPPOSITE_SIDES } from '../sides';
 import { summarizeComparison } from './summary';
 
-function summarize(A, B, co2Unit = 'mmHg') {
+function summarizePair(A, B, co2Unit = 'mmHg') {
   return summarizeComparison({ A, B }, co2Unit).map((sentence) => sentence.replaceAll('\u00A0', ' '));
 }
 
@@ -21,7 +21,7 @@ it.each([
 ])('answers the question of the ready comparison %s', (comparisonId, expected) => {
   const { A, B } = measurePair(READY_COMPARISONS.find(({ id }) => id === comparisonId)!);
 
-  expect(summarize(A, B).join(' ')).toMatch(expected);
+  expect(summarizePair(A, B).join(' ')).toMatch(expected);
 });
 
 it.each([
@@ -74,11 +74,11 @@ it.each([
     /B is over-ventilated/,
   ],
 ])('names %s', (_, first, second, expected) => {
-  expect(summarize(measurePatient(...first), measurePatient(...second)).join(' ')).toMatch(expected);
+  expect(summarizePair(measurePatient(...first), measurePatient(...second)).join(' ')).toMatch(expected);
 });
 
 it('quotes PaCO2 in kPa', () => {
-  const sentences = summarize(
+  const sentences = summarizePair(
     measurePatient('healthy-passive'),
     measurePatient('healthy-passive', { rateBpm: 8 }),
     'kPa',
@@ -159,14 +159,14 @@ describe('for any pair', () => {
   const pairs = fc.sample(generateScenarioPair(), { seed: 7, numRuns: 250 }).map(measurePair);
   const statements = pairs.flatMap((pair, index) => {
     const co2Unit = index % 2 === 0 ? 'mmHg' : 'kPa';
-    return summarize(pair.A, pair.B, co2Unit).map((text) => {
+    return summarizePair(pair.A, pair.B, co2Unit).map((text) => {
       const side = /\b[AB]\b/.exec(text)?.[0] ?? 'A';
       return { text, co2Unit, subject: pair[side], other: pair[OPPOSITE_SIDES[side]] };
     });
   });
 
   it('gives one or two whole sentences', () => {
-    for (const { A, B } of pairs) expect([1, 2]).toContain(summarize(A, B).length);
+    for (const { A, B } of pairs) expect([1, 2]).toContain(summarizePair(A, B).length);
     for (const { text } of statements) expect(text).toMatch(/^(?!.*(NaN|undefined|false))[A-Z].*\.$/);
   });
 
@@ -187,19 +187,19 @@ describe('for any pair', () => {
 
   it('claims only what holds in the model', () => {
     const falseStatements = statements.filter(({ text, subject, other }) =>
-      CLAIMS.some(([pattern, holds]) => pattern.test(text) && !holds(subject, other)),
+      CLAIMS.some(([pattern, predicate]) => pattern.test(text) && !predicate(subject, other)),
     );
 
     expect(falseStatements.map(({ text }) => text)).toEqual([]);
   });
 
-  it('says the same when the sides are swapped', () => {
+  it('gives the same sentences when the sides are swapped', () => {
     for (const { A, B } of pairs) {
-      const relabelled = summarize(B, A).map((text) =>
+      const relabelled = summarizePair(B, A).map((text) =>
         text.replace(/\b[AB]\b/g, (side) => OPPOSITE_SIDES[side]).replace('B and A', 'A and B'),
       );
 
-      expect(relabelled).toEqual(summarize(A, B));
+      expect(relabelled).toEqual(summarizePair(A, B));
     }
   });
 });

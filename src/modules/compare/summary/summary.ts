@@ -41,8 +41,8 @@ const RULES: readonly StatementRule[] = [
 ];
 
 function describeLargestDifference(contrasts: Contrasts): string {
-  const metric = COMPARED_METRICS.reduce((best, each) =>
-    contrasts[each].magnitude > contrasts[best].magnitude ? each : best,
+  const metric = COMPARED_METRICS.reduce((largest, candidate) =>
+    contrasts[candidate].magnitude > contrasts[largest].magnitude ? candidate : largest,
   );
   const { higher, lower, difference, descendingText, isNotable } = contrasts[metric];
   if (difference === 0) return 'A and B give the same numbers.';
@@ -53,7 +53,7 @@ function describeLargestDifference(contrasts: Contrasts): string {
   return isNotable ? statement : `The two are close: ${statement}`;
 }
 
-/** Two sides that are alike are not therefore safe. Returns at most one sentence. */
+/** Without the alarm sentence, two similar sides would read as two safe ones. Returns at most one sentence. */
 function describeSharedHazard({ A, B }: Pair<Outcome>, contrasts: Contrasts): string[] {
   if (A.alarms.length > 0 && B.alarms.length > 0) return ['Both raise alarms.'];
   const areBothOutOfRange = Object.values(contrasts).some(
@@ -71,8 +71,8 @@ export function summarizeComparison(outcomes: Pair<Outcome>, co2Unit: Co2Unit): 
   if (statements.length === 0)
     return [describeLargestDifference(contrasts), ...describeSharedHazard(outcomes, contrasts)];
 
-  const chosen = [...statements]
+  const selectedStatements = [...statements]
     .sort((first, second) => second.importance - first.importance)
     .slice(0, MAX_SENTENCE_COUNT);
-  return statements.filter((statement) => chosen.includes(statement)).map(({ text }) => text);
+  return statements.filter((statement) => selectedStatements.includes(statement)).map(({ text }) => text);
 }

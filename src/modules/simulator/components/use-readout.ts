@@ -21,7 +21,6 @@ export type ReadoutDisplay = {
   isEstimated: boolean;
   /** Accompanies total RR in a patient who makes efforts. Otherwise null. */
   patientRateBpm: number | null;
-  highlight: AlarmPriority | null;
   /** The trace colour, or the text colour of the highlight. */
   valueColor: string;
   labelColor: string;
@@ -65,7 +64,6 @@ export function useReadout(metric: MetricKey): ReadoutDisplay {
     unit,
     isEstimated,
     patientRateBpm,
-    highlight,
     valueColor: highlightColors?.text ?? color,
     labelColor: highlightColors?.text ?? panelColors.label,
     backgroundColor: highlightColors?.fill,

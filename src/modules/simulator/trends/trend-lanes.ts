@@ -6,7 +6,7 @@ import { convertMetric, getMetricPrecision, getMetricUnit, METRICS } from '@/sha
 import { traceColors } from '@/shared/theme';
 import type { Co2Unit } from '@/storage';
 
-/** The axis lengthens with the recording, which would otherwise be a sliver for its first minutes. */
+/** The axis lengthens with the recording, which would otherwise be too narrow to read for its first minutes. */
 const WINDOW_DURATIONS_S = [30, 60, 180, 300];
 
 /** `span` is always on the scale, so that a trivial change does not fill the lane. */

@@ -43,7 +43,7 @@ it.each([
   expect(classifyAcidBase(createValues(paco2, hco3), 'mmHg')).toBe(expected);
 });
 
-it('judges a borderline PaCO2 as it is displayed', () => {
+it('classifies a borderline PaCO2 as it is displayed', () => {
   const values = createValues(45.45, 25);
 
   expect(classifyAcidBase(values, 'mmHg')).toBe('normal');
@@ -61,7 +61,7 @@ it('names a process on the side of any abnormal pH', () => {
   );
 });
 
-it('never calls an abnormal PaCO2 or HCO3 normal', () => {
+it('never classifies an abnormal PaCO2 or HCO3 as normal', () => {
   const abnormalValues = valuesArbitrary.filter(
     ({ paco2, hco3 }) => Math.abs(paco2 - 40) > 5.5 || Math.abs(hco3 - 24) > 2.5,
   );

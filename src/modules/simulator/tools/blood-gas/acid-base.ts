@@ -12,7 +12,7 @@ export const ACID_BASE_TEXTS = {
   partlyCompensatedRespiratoryAcidosis: 'Respiratory acidosis, partly compensated by the kidneys.',
   compensatedRespiratoryAcidosis: 'Chronic respiratory acidosis, compensated by the kidneys.',
   acuteRespiratoryAlkalosis: 'Acute respiratory alkalosis.',
-  // One sample cannot tell these two apart, and an overventilated septic patient produces the second.
+  // One sample cannot distinguish these two, and an overventilated septic patient produces the second.
   lowBicarbonateRespiratoryAlkalosis: 'Respiratory alkalosis, either long-standing or on top of a metabolic acidosis.',
   metabolicAcidosis: 'Metabolic acidosis with the expected respiratory compensation.',
   undercompensatedMetabolicAcidosis: 'Metabolic acidosis with too little respiratory compensation.',

@@ -71,7 +71,7 @@ it('calls nothing acceptable or on target while the gases are still changing', (
   expect(interpretBloodGas(gas, createScenario(getPatient('ards')), 'mmHg').message).toBe('Low PaO₂ on 60% oxygen.');
 });
 
-it('says that the low saturation of COPD is on target', () => {
+it('reports that the low saturation of COPD is on target', () => {
   expect(interpretPatient('copd', {}).message).toMatch(/Saturation is on target/);
 });
 

@@ -37,7 +37,7 @@ it.each<[Partial<VentSettings>, string, string]>([
 describe.each(['tubeObstruction', 'bronchospasm', 'endobronchialIntubation', 'tensionPneumothorax'] as const)(
   '%s',
   (type) => {
-    it('is said to leave PIP unchanged in PCV, as the numbers show', () => {
+    it('leaves PIP unchanged in PCV, in both the text and the readouts', () => {
       const { ventilatorSigns, before, during } = treatIncident(startIncident(type, { mode: 'PCV' }));
 
       expect(ventilatorSigns).toMatch(/PIP gives no warning.*VTe/);
@@ -45,7 +45,7 @@ describe.each(['tubeObstruction', 'bronchospasm', 'endobronchialIntubation', 'te
       expect(during.vte).toBeLessThan(0.7 * before.vte);
     });
 
-    it.each(['VCV', 'PRVC'] as const)('is said to raise the pressure in %s, as the numbers show', (mode) => {
+    it.each(['VCV', 'PRVC'] as const)('raises the pressure in %s, in both the text and the readouts', (mode) => {
       const { ventilatorSigns, before, during } = treatIncident(startIncident(type, { mode }));
 
       expect(ventilatorSigns).toMatch(/rise|climb|widens|raises/);

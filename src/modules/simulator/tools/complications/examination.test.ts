@@ -39,7 +39,7 @@ it.each([
   expect(examineCase(patientId, complication)[area]).toMatch(expected);
 });
 
-it.each(PATIENTS.map(({ id }) => id))('tells every complication apart in %s', (patientId) => {
+it.each(PATIENTS.map(({ id }) => id))('gives distinct findings for every complication in %s', (patientId) => {
   const reports = [null, ...COMPLICATION_TYPES].map((type) => JSON.stringify(examineCase(patientId, type)));
 
   expect(new Set(reports).size).toBe(reports.length);

@@ -18,7 +18,7 @@ it('flags the volume and both pressures of a large breath in ARDS', () => {
   ]);
 });
 
-it('does not judge auto-PEEP or I:E in APRV', () => {
+it('does not evaluate auto-PEEP or I:E in APRV', () => {
   expect(getStatuses(createSession('ards', { mode: 'APRV' })).slice(-2)).toEqual(['noAim', 'noAim']);
 });
 

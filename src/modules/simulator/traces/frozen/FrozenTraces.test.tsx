@@ -61,7 +61,7 @@ it('steps on to the unfinished breath', async () => {
   expect(screen.getByRole('button', { name: 'Next breath' })).toBeDisabled();
 });
 
-it('says that a disconnection left no breath', async () => {
+it('reports that a disconnection left no breath', async () => {
   const session = createSession();
   session.startComplication('disconnection');
   session.advanceTicks(1500);

@@ -86,17 +86,17 @@ function FrozenCharts({
   const [cursorIndex, setCursorIndex] = useState(() => findInitialCursorIndex(breaths, countAxisSamples(timeAxis)));
   const [areLoopsRequested, setLoopsRequested] = useState(false);
 
-  const hasRoomForBoth = arrangement === 'below' || arrangement === 'beside';
-  const isSwitchedToLoops = !hasRoomForBoth && areLoopsRequested;
+  const canFitLanesAndLoops = arrangement === 'below' || arrangement === 'beside';
+  const isSwitchedToLoops = !canFitLanesAndLoops && areLoopsRequested;
   // A single lane has no second title row for the key to its marks.
   const visibleLanes = isSwitchedToLoops ? [{ ...pressureLane, markSets: [] }] : lanes;
-  const areLoopsVisible = hasRoomForBoth || isSwitchedToLoops;
+  const areLoopsVisible = canFitLanesAndLoops || isSwitchedToLoops;
   // The bedside view's five lanes need the selector's height.
   const isSelectorVisible = areLoopsVisible || kind !== 'bedside';
   const timeText = `${formatNumber(timeAxis.startS + cursorIndex / TICKS_PER_SECOND, 2)} s`;
   const waveformsFlex = arrangement === 'beside' ? 1 : TIME_AXIS_FLEX + visibleLanes.length * LANE_FLEX;
 
-  const switchButton = !hasRoomForBoth && (
+  const switchButton = !canFitLanesAndLoops && (
     <PanelButton
       icon={areLoopsRequested ? 'sine-wave' : 'vector-curve'}
       label={areLoopsRequested ? 'Traces' : 'Loops'}

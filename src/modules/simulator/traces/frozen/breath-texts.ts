@@ -32,7 +32,7 @@ export const BREATH_KIND_TEXTS: Record<BreathKind, { name: string; description: 
   },
 };
 
-/** What to say of a breath without findings. */
+/** The texts for a breath without findings. */
 export const BREATH_STATUS_TEXTS: Record<FrozenBreath['status'], { summary: string; description: string }> = {
   complete: {
     summary: 'Nothing flagged',
