@@ -3,7 +3,7 @@ import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native
 
 import type { SessionState } from '../../session/session';
 import { useSession, useSessionState } from '../../session/SessionProvider';
-import { advanceDisplayTick, countPlayedTicks, TARGET_LAG_TICKS } from './display-clock';
+import { advanceDisplayTick, countPlayedTicks, MAX_LAG_TICKS, TARGET_LAG_TICKS } from './display-clock';
 
 /** Most commands, such as each step of a slider, change the session without changing anything that is drawn. */
 function haveTracesChanged(state: SessionState, previousState: SessionState): boolean {
@@ -27,7 +27,9 @@ export function useDisplayClock(draw: (state: SessionState, playedTicks: number)
   const displayTick = useSharedValue(-TARGET_LAG_TICKS);
 
   const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    displayTick.set(advanceDisplayTick(displayTick.get(), paintedTick.get(), timeSincePreviousFrame ?? 0));
+    const nextTick = advanceDisplayTick(displayTick.get(), paintedTick.get(), timeSincePreviousFrame ?? 0);
+    // After dropped frames `paintedTick` is far behind, and the seam would show ahead of the erase bar.
+    displayTick.set(Math.max(nextTick, newestTick.get() - MAX_LAG_TICKS));
     // A canvas shows new samples one frame after it receives them, and the display must not run ahead of it.
     paintedTick.set(newestTick.get());
   }, false);
