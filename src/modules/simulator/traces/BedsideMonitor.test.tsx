@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { alarmColors, MIN_TOUCH_TARGET } from '@/shared/theme';
 import { createSession } from '@test/create-session';
@@ -47,6 +48,17 @@ it('keeps the vital signs of a frozen panel that is short but wide', async () =>
   await renderMonitor({ session }, { width: 650, height: 260 });
 
   expect(screen.getByText('112/67')).toBeOnTheScreen();
+});
+
+it.each([
+  [1, 'HR'],
+  [1.3, 'HR /min'],
+])('at a font scale of %d labels the heart rate "%s"', async (fontScale, expected) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+  await renderMonitor();
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 it('highlights a number in alarm', async () => {

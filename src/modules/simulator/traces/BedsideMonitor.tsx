@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { limitLabelScale } from '@/shared/charts/label-scale';
 import { MeasuredView } from '@/shared/charts/MeasuredView';
 import type { Size } from '@/shared/charts/scene';
 import { space } from '@/shared/theme';
@@ -25,7 +24,6 @@ const MIN_HEIGHT_WITH_STRIP = 236;
 
 const MIN_FROZEN_HEIGHT_WITH_VITAL_SIGNS = 300;
 
-/** Three lines for each vital sign and two rows of readouts, at a font scale of 1. */
 const MIN_REGULAR_HEIGHT = 380;
 
 const MIN_LARGE_SIZE: Size = { width: 560, height: 520 };
@@ -54,14 +52,10 @@ function FrozenMonitor({ size }: { size: Size }): ReactElement {
   );
 }
 
-function chooseVariants(
-  { width, height }: Size,
-  fontScale: number,
-): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
+function chooseVariants({ width, height }: Size): { vitalSigns: VitalSignsVariant; strip?: VentilatorStripVariant } {
   if (height < MIN_COMPACT_HEIGHT) return { vitalSigns: 'grid' };
   if (height < MIN_HEIGHT_WITH_STRIP) return { vitalSigns: 'compactColumn' };
-  if (height < MIN_REGULAR_HEIGHT * limitLabelScale(fontScale))
-    return { vitalSigns: 'compactColumn', strip: 'compact' };
+  if (height < MIN_REGULAR_HEIGHT) return { vitalSigns: 'compactColumn', strip: 'compact' };
   if (height > TALL_ASPECT_RATIO * width) return { vitalSigns: 'column', strip: 'tall' };
   const isLarge = width >= MIN_LARGE_SIZE.width && height >= MIN_LARGE_SIZE.height;
   return { vitalSigns: isLarge ? 'largeColumn' : 'column', strip: 'regular' };
@@ -69,7 +63,7 @@ function chooseVariants(
 
 function LiveMonitor({ size }: { size: Size }): ReactElement {
   const lanes = useLaneTemplates(MONITOR_CHANNELS);
-  const variants = chooseVariants(size, useWindowDimensions().fontScale);
+  const variants = chooseVariants(size);
 
   return (
     <>

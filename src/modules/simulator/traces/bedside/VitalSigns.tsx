@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { ExplainedMetricKey } from '@/content/readouts';
 import { MIN_TOUCH_TARGET, panelColors, space, type TextVariant } from '@/shared/theme';
@@ -101,7 +101,10 @@ export function VitalSigns({ variant }: { variant: VitalSignsVariant }): ReactEl
 function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
   const session = useSession();
   const { label, text, unit, valueColor, backgroundColor, accessibilityLabel } = display;
-  const { cell, wideCell, valueVariant, pressureVariant, isUnitBelow } = VARIANTS[variant];
+  const { cell, wideCell, valueVariant, pressureVariant } = VARIANTS[variant];
+  const { fontScale } = useWindowDimensions();
+  // A column has no room for a third line of enlarged text.
+  const isUnitBelow = VARIANTS[variant].isUnitBelow && fontScale <= 1;
   const isPressure = metric === 'meanBp';
   const isWide = isPressure || metric === 'etco2';
 
