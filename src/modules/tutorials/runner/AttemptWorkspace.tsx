@@ -13,7 +13,7 @@ import { FeedbackSheet } from './FeedbackSheet';
 import { RunnerHeader } from './RunnerHeader';
 import { StepCard } from './StepCard';
 import { isEveryStepScored, type TutorialSession } from './tutorial-session';
-import { useStepCardCollapse } from './use-step-card-collapse';
+import { useCollapseForTools } from './use-collapse-for-tools';
 
 export function AttemptWorkspace({ session }: { session: TutorialSession }): ReactElement {
   const navigation = useRootNavigation();
@@ -26,7 +26,7 @@ export function AttemptWorkspace({ session }: { session: TutorialSession }): Rea
   const [isHintDialogOpen, setIsHintDialogOpen] = useState(false);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
   usePreventRemove(!isCompleted, ({ data }) => setLeaveAction(data.action));
-  useStepCardCollapse(session);
+  useCollapseForTools(session);
 
   function requestHint(): void {
     if (session.getState().run.isHintUsed) session.showHint();
