@@ -68,5 +68,9 @@ function isOverflowing(element: HTMLElement): boolean {
   range.selectNodeContents(element);
   const isTooWide = range.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.01;
   const isSingleLine = getComputedStyle(element).whiteSpace === 'nowrap';
-  return (isSingleLine && isTooWide) || element.scrollHeight > element.clientHeight + 1;
+  return (
+    (isSingleLine && isTooWide) ||
+    element.scrollWidth > element.clientWidth ||
+    element.scrollHeight > element.clientHeight + 1
+  );
 }

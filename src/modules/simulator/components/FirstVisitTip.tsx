@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fontScaleLimits, MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
+import { MIN_TOUCH_TARGET, radii, space, toneColors } from '@/shared/theme';
+import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Typography } from '@/shared/ui/Typography';
 import { usePrefs, useUpdatePrefs } from '@/storage';
 
 import { useVentilatorNotice } from '../alarms/use-ventilator-notice';
@@ -29,9 +29,9 @@ export function FirstVisitTip({ placement }: { placement: 'inline' | 'overBanner
   return (
     <View style={[styles.tip, styles[placement]]}>
       <Icon name="gesture-tap" size={18} color={color} />
-      <Typography variant="captionStrong" color={color} maxFontScale={fontScaleLimits.compact} style={styles.text}>
+      <FittedText variant="captionStrong" color={color} style={styles.text}>
         Try it: change a setting, watch the traces.
-      </Typography>
+      </FittedText>
       <IconButton
         icon="close"
         label="Dismiss tip"
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  text: { flex: 1, paddingLeft: space.sm, paddingVertical: 1 },
+  text: { flex: 1, marginLeft: space.sm },
   // The touch target overhangs the tip, which stays one line high to leave the traces their height.
   dismissButton: { marginVertical: -space.sm },
 });

@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MeasuredView } from '@/shared/charts/MeasuredView';
+import type { Size } from '@/shared/charts/scene';
 import { MIN_TOUCH_TARGET, panelColors, radii, space } from '@/shared/theme';
 import { PanelTabs } from '@/shared/ui/PanelTabs';
 
@@ -27,16 +29,24 @@ export function InstrumentPanel({ isTablet, tabsVariant }: InstrumentPanelProps)
   const view = useSessionState((state) => state.view);
   const panelTab = useSessionState((state) => state.panelTab);
   const isFrozen = useSessionState((state) => state.isFrozen);
-  const [instrumentsSize, setInstrumentsSize] = useState({ width: 0, height: Infinity });
   const { fontScale } = useWindowDimensions();
   const tab = isTablet && panelTab === 'loops' ? 'waveforms' : panelTab;
-  const frozenContent = hasRoomBesideLanes(instrumentsSize) ? 'wideFrozen' : 'frozen';
-  const content = isFrozen && tab !== 'trends' ? frozenContent : tab;
-  const density = chooseReadoutDensity(content, instrumentsSize.height, fontScale);
+  const areTracesFrozen = isFrozen && tab !== 'trends';
 
-  function measureInstruments({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that the navigator hides measures zero.
-    if (layout.height > 0) setInstrumentsSize(layout);
+  function renderInstruments(size: Size): ReactElement {
+    const frozenContent = hasRoomBesideLanes(size) ? 'wideFrozen' : 'frozen';
+    const density = chooseReadoutDensity(areTracesFrozen ? frozenContent : tab, size.height, fontScale);
+    return (
+      <>
+        <View style={styles.chartRow}>
+          <View style={styles.charts}>
+            {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
+          </View>
+          {tabsVariant === 'rail' && !isFrozen && <PanelTabRail value={tab} onChange={session.setPanelTab} />}
+        </View>
+        {density !== 'hidden' && <ReadoutGrid density={density} />}
+      </>
+    );
   }
 
   return (
@@ -54,15 +64,10 @@ export function InstrumentPanel({ isTablet, tabsVariant }: InstrumentPanelProps)
               style={styles.tabs}
             />
           )}
-          <View style={styles.instruments} onLayout={measureInstruments}>
-            <View style={styles.chartRow}>
-              <View style={styles.charts}>
-                {tab === 'trends' ? <TrendsView /> : <VentilatorTraces layout={isTablet ? 'both' : tab} />}
-              </View>
-              {tabsVariant === 'rail' && !isFrozen && <PanelTabRail value={tab} onChange={session.setPanelTab} />}
-            </View>
-            {density !== 'hidden' && <ReadoutGrid isDense={density === 'dense'} />}
-          </View>
+          {/* A freeze changes the height. The key defers the content until the new height is known. */}
+          <MeasuredView key={String(areTracesFrozen)} style={styles.instruments}>
+            {renderInstruments}
+          </MeasuredView>
         </>
       )}
     </View>

@@ -13,25 +13,38 @@ export type ReadoutVariant = 'regular' | 'dense' | 'inline';
 
 type ReadoutProps = { metric: ExplainedMetricKey; variant?: ReadoutVariant; style?: StyleProp<ViewStyle> };
 
-type ReadoutStyle = { frame: ViewStyle; labelVariant: TextVariant; valueVariant: TextVariant; hitSlop: Insets };
+type ReadoutStyle = {
+  frame: ViewStyle;
+  labelVariant: TextVariant;
+  valueVariant: TextVariant;
+  maxLabelScale: number;
+  maxValueScale: number;
+  hitSlop: Insets;
+};
 
 const VARIANTS: Record<ReadoutVariant, ReadoutStyle> = {
   regular: {
     frame: { paddingLeft: 6, paddingTop: 2 },
     labelVariant: 'tabLabel',
     valueVariant: 'readout',
+    maxLabelScale: fontScaleLimits.compact,
+    maxValueScale: fontScaleLimits.compact,
     hitSlop: { top: 2, bottom: 2 },
   },
   dense: {
     frame: { alignItems: 'center', justifyContent: 'flex-end', paddingTop: 2 },
     labelVariant: 'axis',
     valueVariant: 'readoutSmall',
+    maxLabelScale: fontScaleLimits.dense,
+    maxValueScale: fontScaleLimits.compact,
     hitSlop: { top: 5, bottom: 5 },
   },
   inline: {
     frame: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs, paddingLeft: 6, paddingVertical: 2 },
     labelVariant: 'tabLabel',
     valueVariant: 'readoutSmall',
+    maxLabelScale: fontScaleLimits.dense,
+    maxValueScale: fontScaleLimits.dense,
     hitSlop: { top: 10, bottom: 10 },
   },
 };
@@ -50,8 +63,8 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
     backgroundColor,
     accessibilityLabel,
   } = useReadout(metric);
-  const { frame, labelVariant, valueVariant, hitSlop } = VARIANTS[variant];
-  const labelProps = { color: labelColor, maxFontScale: fontScaleLimits[variant === 'dense' ? 'dense' : 'compact'] };
+  const { frame, labelVariant, valueVariant, maxLabelScale, maxValueScale, hitSlop } = VARIANTS[variant];
+  const suffixProps = { color: labelColor, maxFontScale: fontScaleLimits.dense };
 
   return (
     <Touchable
@@ -61,21 +74,21 @@ export function Readout({ metric, variant = 'regular', style }: ReadoutProps): R
       onPress={() => session.setExplainedMetric(metric)}
       style={[styles.readout, frame, { backgroundColor }, style]}
     >
-      <FittedText variant={labelVariant} {...labelProps}>
+      <FittedText variant={labelVariant} color={labelColor} maxFontScale={maxLabelScale}>
         {isEstimated ? `${label} est.` : label}
       </FittedText>
       <View style={styles.valueRow}>
-        <FittedText variant={valueVariant} color={valueColor} style={styles.value}>
+        <FittedText variant={valueVariant} color={valueColor} maxFontScale={maxValueScale} style={styles.value}>
           {text}
         </FittedText>
         <View style={[styles.suffixes, patientRateBpm !== null && styles.stackedSuffixes]}>
           {patientRateBpm !== null && (
-            <FittedText variant="axis" {...labelProps} color={traceColors.effort}>
+            <FittedText variant="axis" {...suffixProps} color={traceColors.effort}>
               pt {patientRateBpm}
             </FittedText>
           )}
           {variant === 'regular' && (
-            <FittedText variant="axis" {...labelProps}>
+            <FittedText variant="axis" {...suffixProps}>
               {unit}
             </FittedText>
           )}

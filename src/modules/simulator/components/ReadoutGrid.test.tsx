@@ -8,10 +8,10 @@ import { renderWithSession } from '@test/render-session';
 import { ReadoutGrid } from './ReadoutGrid';
 import { ReadoutSheet } from './ReadoutSheet';
 
-function renderReadouts({ patientId, settings, prefs, isDense = false } = {}) {
+function renderReadouts({ patientId, settings, prefs, density = 'regular' } = {}) {
   return renderWithSession(
     <>
-      <ReadoutGrid isDense={isDense} />
+      <ReadoutGrid density={density} />
       <ReadoutSheet />
     </>,
     { session: createSession(patientId, settings), prefs },
@@ -22,11 +22,18 @@ function getReadout(name) {
   return screen.getByRole('button', { name });
 }
 
-it.each([false, true])('shows eight readouts and four vital signs with isDense %p', async (isDense) => {
-  await renderReadouts({ isDense });
+it.each(['regular', 'dense'])('shows eight readouts and four vital signs with density %p', async (density) => {
+  await renderReadouts({ density });
 
   expect(screen.getAllByRole('button')).toHaveLength(12);
   expect(getReadout('VTe 500 mL')).toBeOnTheScreen();
+});
+
+it('keeps the four vital signs at the smallest density', async () => {
+  await renderReadouts({ density: 'vitalsOnly' });
+
+  expect(screen.getAllByRole('button')).toHaveLength(4);
+  expect(getReadout(/^SpO₂/)).toBeOnTheScreen();
 });
 
 it('shows EtCO2 in the preferred unit', async () => {

@@ -183,6 +183,7 @@ it('keeps running, with the same setting selected, after a rotation', async () =
 it('shows waveforms with loops, and a row for each setting, on a tablet', async () => {
   setWindowSize(820, 1180);
   await renderWithSession(<SimulatorWorkspace />);
+  layOutCharts();
 
   expect(getTracesLayout()).toBe('both');
   expect(screen.getAllByRole('adjustable')).toHaveLength(6);
@@ -202,6 +203,7 @@ it('selects a panel tab from the rail of a short phone', async () => {
   setWindowSize(360, 640);
   const { session } = await renderWithSession(<SimulatorWorkspace />);
   act(() => session.setPanelTab('trends'));
+  layOutCharts();
 
   fireEvent.press(screen.getByRole('tab', { name: 'Waves' }));
 
@@ -242,6 +244,7 @@ describe('tutorial variant', () => {
   it('shows the loops from the toolbar, in the bedside view too', () => {
     pressButton('Swap view');
     pressButton('Loops');
+    layOutCharts();
 
     expect(getTracesLayout()).toBe('loops');
   });

@@ -3,8 +3,9 @@ import { chooseReadoutDensity } from './readout-density';
 it.each([
   ['waveforms', 350, 'regular'],
   ['waveforms', 210, 'dense'],
+  ['waveforms', 180, 'vitalsOnly'],
   ['waveforms', 140, 'hidden'],
-  ['loops', 210, 'hidden'],
+  ['loops', 210, 'vitalsOnly'],
   ['frozen', 350, 'dense'],
   ['trends', 440, 'hidden'],
   ['trends', 950, 'regular'],

@@ -2,14 +2,14 @@ import { fontScaleLimits } from '@/shared/theme';
 
 import type { PanelTab } from '../session/session';
 
-export type ReadoutDensity = 'regular' | 'dense' | 'hidden';
+export type ReadoutDensity = 'regular' | 'dense' | 'vitalsOnly' | 'hidden';
 
 type PanelContent = PanelTab | 'frozen' | 'wideFrozen';
 
 /** At the default font size. */
-const READOUT_HEIGHTS_PT = { regular: 112, dense: 74 };
+const READOUT_HEIGHTS_PT = { regular: 112, dense: 74, vitalsOnly: 30 };
 
-/** The height that the content keeps above the readouts of each density. */
+/** The height that the content keeps above regular readouts, and above the smaller kinds. */
 const MIN_CONTENT_HEIGHTS_PT: Record<PanelContent, { regular: number; dense: number }> = {
   waveforms: { regular: 180, dense: 120 },
   loops: { regular: 180, dense: 146 },
@@ -25,5 +25,6 @@ export function chooseReadoutDensity(content: PanelContent, heightPt: number, fo
   const { regular, dense } = MIN_CONTENT_HEIGHTS_PT[content];
   const readoutScale = Math.min(fontScale, fontScaleLimits.compact);
   if (heightPt >= regular + READOUT_HEIGHTS_PT.regular * readoutScale) return 'regular';
-  return heightPt >= dense + READOUT_HEIGHTS_PT.dense * readoutScale ? 'dense' : 'hidden';
+  if (heightPt >= dense + READOUT_HEIGHTS_PT.dense * readoutScale) return 'dense';
+  return heightPt >= dense + READOUT_HEIGHTS_PT.vitalsOnly * readoutScale ? 'vitalsOnly' : 'hidden';
 }

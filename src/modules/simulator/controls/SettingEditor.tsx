@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getSettingRange, validateSettings, type CompleteSettings, type NumericSettingKey } from '@/engine';
 import { describeSettingsError, formatSettingWithUnit, SETTINGS, snapToStep } from '@/shared/format';
-import { colors, space, toneColors } from '@/shared/theme';
+import { colors, fontScaleLimits, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Stepper, type StepDirection } from '@/shared/ui/Stepper';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
@@ -11,6 +11,10 @@ import { useAnnouncement } from '@/shared/ui/use-announcement';
 import type { ControlProps } from './control-props';
 import { describeSettingMeaning, hasInverseRatioWarning } from './setting-meaning';
 import { SettingSlider } from './SettingSlider';
+
+/** Two lines at the default font size. */
+const CAPTION_TEXT_HEIGHT_PT = 29;
+const CAPTION_SPACING_PT = 3;
 
 type SettingEditorProps = ControlProps & { settingKey: NumericSettingKey };
 
@@ -21,6 +25,7 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
   // Local, so that a drag renders nothing outside the editor.
   const [previewValue, setPreviewValue] = useState<number | null>(null);
   const [rejection, setRejection] = useState<Rejection | null>(null);
+  const { fontScale } = useWindowDimensions();
 
   const { name } = SETTINGS[settingKey];
   const range = getSettingRange(settingKey, patient);
@@ -32,6 +37,8 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
     hasInverseRatioWarning(settingKey, previewSettings) || validateSettings(previewSettings, patient) !== null;
   const errorMessage = previewValue === null && rejection?.retainedSettings === settings ? rejection.message : null;
   useAnnouncement(errorMessage);
+  // Fitted text changes height with its length, which would resize the traces during a drag.
+  const captionHeight = CAPTION_TEXT_HEIGHT_PT * Math.min(fontScale, fontScaleLimits.compact) + CAPTION_SPACING_PT;
 
   function commitValue(nextValue: number): boolean {
     const error = onChange({ [settingKey]: nextValue });
@@ -52,7 +59,7 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
       canDecrease={value > range.min}
       canIncrease={value < range.max}
     >
-      <View style={[styles.caption, errorMessage !== null && styles.errorCaption]}>
+      <View style={[styles.caption, { minHeight: captionHeight }, errorMessage !== null && styles.errorCaption]}>
         {errorMessage === null ? (
           <>
             <FittedText variant="captionStrong" align="center">
@@ -94,7 +101,7 @@ export function SettingEditor({ settingKey, patient, settings, onChange }: Setti
 }
 
 const styles = StyleSheet.create({
-  caption: { minHeight: 32, justifyContent: 'center', gap: 1 },
+  caption: { justifyContent: 'center', gap: 1 },
   // When a flattened view gains a background, Android creates it with only the props that changed.
   errorCaption: { paddingHorizontal: space.xs, borderRadius: space.sm, backgroundColor: toneColors.error.fill },
   // The touch target is taller than the thumb, and overlaps the caption and the card's padding.

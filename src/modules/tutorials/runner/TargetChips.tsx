@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, space, toneColors } from '@/shared/theme';
+import { fontScaleLimits, radii, space, toneColors } from '@/shared/theme';
 import { FittedText } from '@/shared/ui/FittedText';
 import { Icon } from '@/shared/ui/Icon';
 
@@ -9,6 +9,7 @@ import type { TutorialRun } from '../rules';
 import { describeTargets, type TargetDisplay } from './target-display';
 
 const MAX_WIDE_CHIP_COUNT = 2;
+const FULL_ROW_CHIP_COUNT = 4;
 
 /** In characters. It ignores the live value, so that the chips keep their widths as it changes. */
 function estimateDenseWidth({ label, valueText, shortRangeText }: TargetDisplay): number {
@@ -19,6 +20,7 @@ function estimateDenseWidth({ label, valueText, shortRangeText }: TargetDisplay)
 export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
   const targets = describeTargets(run);
   const isDense = targets.length > MAX_WIDE_CHIP_COUNT;
+  const maxFontScale = targets.length >= FULL_ROW_CHIP_COUNT ? fontScaleLimits.dense : fontScaleLimits.compact;
 
   return (
     <View style={styles.row}>
@@ -38,12 +40,12 @@ export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
           >
             {!isDense && <Icon name={target.icon} size={18} color={color} />}
             <View style={[styles.lines, isDense && styles.denseLines]}>
-              <FittedText variant={isDense ? 'captionStrong' : 'label'} color={color}>
+              <FittedText variant={isDense ? 'captionStrong' : 'label'} color={color} maxFontScale={maxFontScale}>
                 {`${target.label} ${target.valueText}`.trim()}
               </FittedText>
               <View style={styles.range}>
                 {isDense && <Icon name={target.icon} size={14} color={color} />}
-                <FittedText variant="caption" color={color}>
+                <FittedText variant="caption" color={color} maxFontScale={maxFontScale}>
                   {isDense ? target.shortRangeText : target.rangeText}
                 </FittedText>
               </View>
