@@ -1,36 +1,29 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, fontScaleLimits, MIN_TOUCH_TARGET, radii, space, textStyles } from '@/shared/theme';
+import { colors, MIN_TOUCH_TARGET, radii, space } from '@/shared/theme';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
+import { OutlinedInput } from '@/shared/ui/OutlinedInput';
 
 type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
 
 const MAX_QUERY_LENGTH = 80;
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
-  const [isFocused, setIsFocused] = useState(false);
-
   return (
     <View style={styles.field}>
-      <TextInput
+      <OutlinedInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
         autoCapitalize="none"
         autoCorrect={false}
-        disableFullscreenUI
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={fontScaleLimits.reading}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accentBar}
-        style={[styles.input, isFocused && styles.focusedInput]}
+        style={styles.input}
       />
       <View style={styles.icon}>
         <Icon name="magnify" color={colors.textSecondary} />
@@ -51,18 +44,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: {
-    minHeight: MIN_TOUCH_TARGET + space.xs,
-    paddingHorizontal: MIN_TOUCH_TARGET,
-    borderWidth: 1,
-    borderColor: colors.controlOutline,
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    color: colors.text,
-    fontFamily: textStyles.body.fontFamily,
-    fontSize: textStyles.body.fontSize,
-  },
-  focusedInput: { borderColor: colors.accent, outlineColor: colors.accent, outlineStyle: 'solid', outlineWidth: 1 },
+  input: { paddingHorizontal: MIN_TOUCH_TARGET, borderRadius: radii.pill },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

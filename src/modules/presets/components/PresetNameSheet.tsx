@@ -83,7 +83,6 @@ export function PresetNameSheet({
         autoFocus
         selectTextOnFocus
         autoCorrect={false}
-        disableFullscreenUI
         enterKeyHint="done"
         onChangeText={changeText}
         onSubmitEditing={submitName}
