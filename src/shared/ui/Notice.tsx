@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, space, toneColors, type Tone } from '@/shared/theme';
 
@@ -19,24 +19,15 @@ type NoticeProps = {
   action?: ButtonAction;
   /** Pass `fontScaleLimits.compact` where the notice is pinned over scrolling content. */
   maxFontScale?: number;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function Notice({
-  message,
-  title,
-  tone = 'neutral',
-  icon,
-  action,
-  maxFontScale,
-  style,
-}: NoticeProps): ReactElement {
+export function Notice({ message, title, tone = 'neutral', icon, action, maxFontScale }: NoticeProps): ReactElement {
   const { text, fill } = toneColors[tone];
   const isError = tone === 'error';
-  useAnnouncement(isError ? message : null);
+  useAnnouncement(isError ? [title, message].join(' ').trim() : null);
 
   return (
-    <View style={[styles.notice, { backgroundColor: fill }, style]}>
+    <View style={[styles.notice, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={20} color={text} />}
       <Typography
         role={isError ? 'alert' : undefined}

@@ -12,6 +12,9 @@ import { MechanicsBar } from './MechanicsBar';
 
 const AGE_GROUP_LABELS: Record<PatientProfile['ageGroup'], string> = { adult: 'Adult', child: 'Child' };
 
+const COMPLIANCE_UNIT = 'mL/cmH₂O';
+const RESISTANCE_UNIT = 'cmH₂O/L/s';
+
 // Every card uses the same scales, so that bar lengths compare across patients.
 const FULL_SCALE_COMPLIANCE_ML_PER_CMH2O = 70;
 const FULL_SCALE_RESISTANCE_CMH2O_PER_LPS = 70;
@@ -26,8 +29,8 @@ export function PatientCard({ patient, isCurrent, onPress }: PatientCardProps): 
     patient.notes,
     ageAndWeight,
     breathing,
-    `Compliance ${patient.complianceMlPerCmH2O}`,
-    `Resistance ${patient.resistanceCmH2OPerLps}`,
+    `Compliance ${patient.complianceMlPerCmH2O} ${COMPLIANCE_UNIT}`,
+    `Resistance ${patient.resistanceCmH2OPerLps} ${RESISTANCE_UNIT}`,
   ].join(', ');
 
   return (
@@ -55,13 +58,13 @@ export function PatientCard({ patient, isCurrent, onPress }: PatientCardProps): 
       <View style={styles.mechanics}>
         <MechanicsBar
           label="Compliance"
-          unit="mL/cmH₂O"
+          unit={COMPLIANCE_UNIT}
           value={patient.complianceMlPerCmH2O}
           fullScale={FULL_SCALE_COMPLIANCE_ML_PER_CMH2O}
         />
         <MechanicsBar
           label="Resistance"
-          unit="cmH₂O/L/s"
+          unit={RESISTANCE_UNIT}
           value={patient.resistanceCmH2OPerLps}
           fullScale={FULL_SCALE_RESISTANCE_CMH2O_PER_LPS}
         />
