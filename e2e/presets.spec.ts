@@ -20,7 +20,7 @@ async function submitName(page: Page, name: string) {
 async function savePresetAndRelaunch(page: Page, name: string) {
   await tapButton(page, 'Save preset');
   await submitName(page, name);
-  await expect(page.getByText(`Saved “${name}” to Presets`)).toBeVisible();
+  await expect(page.getByText('Saved to Presets')).toBeVisible();
   await page.reload();
 }
 

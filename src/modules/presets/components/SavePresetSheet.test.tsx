@@ -39,7 +39,7 @@ it('closes and confirms the trimmed name after a save', async () => {
   await pressSave();
 
   expect(onClose).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Saved “ARDS low VT” to Presets')).toBeOnTheScreen();
+  expect(screen.getByText('Saved to Presets')).toBeOnTheScreen();
 });
 
 it.each([

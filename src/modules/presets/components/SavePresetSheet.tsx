@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { Scenario } from '@/engine';
 import { Snackbar } from '@/shared/ui/Snackbar';
-import { useStorage, type Preset } from '@/storage';
+import { useStorage } from '@/storage';
 
 import { suggestPresetName } from '../preset-name';
 import { createPresetFromScenario } from '../preset-scenario';
@@ -14,12 +14,12 @@ type SavePresetSheetProps = { isOpen: boolean; onClose: () => void; scenario: Sc
 /** Keep it mounted in a view that fills the screen: after closing, it confirms the save at the top of that view. */
 export function SavePresetSheet({ isOpen, onClose, scenario }: SavePresetSheetProps): ReactElement {
   const store = useStorage();
-  const [savedPreset, setSavedPreset] = useState<Preset | null>(null);
+  const [savedPresetId, setSavedPresetId] = useState<string | null>(null);
 
   async function savePreset(name: string): Promise<void> {
     const preset = createPresetFromScenario(name, scenario);
     await store.savePreset(preset);
-    setSavedPreset(preset);
+    setSavedPresetId(preset.id);
   }
 
   return (
@@ -33,13 +33,8 @@ export function SavePresetSheet({ isOpen, onClose, scenario }: SavePresetSheetPr
       >
         <ScenarioSummary scenario={scenario} />
       </PresetNameSheet>
-      {savedPreset && (
-        <Snackbar
-          key={savedPreset.id}
-          edge="top"
-          message={`Saved “${savedPreset.name}” to Presets`}
-          onDismiss={() => setSavedPreset(null)}
-        />
+      {savedPresetId !== null && (
+        <Snackbar key={savedPresetId} edge="top" message="Saved to Presets" onDismiss={() => setSavedPresetId(null)} />
       )}
     </>
   );
