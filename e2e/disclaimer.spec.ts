@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, launchApp, openApp, test } from './support';
+import { createDisplayEmulator, DISPLAY_NAMES } from './support/displays';
 
 function getDisclaimer(page: Page) {
   return page.getByText('For education only');
@@ -46,4 +47,18 @@ test('acceptance leads to Home when storage is full', async ({ page }) => {
   await openApp(page, { fakeStore: {}, failures: ['storageFull'] });
 
   await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('every statement is in view with the button on every display', async ({ page }) => {
+  await launchApp(page);
+  await getDisclaimer(page).waitFor();
+  const emulateDisplay = await createDisplayEmulator(page);
+
+  for (const displayName of DISPLAY_NAMES) {
+    await emulateDisplay(displayName);
+
+    for (const text of ['For education only', 'No data is collected.', 'I understand']) {
+      await expect(page.getByText(text), displayName).toBeInViewport({ ratio: 1 });
+    }
+  }
 });

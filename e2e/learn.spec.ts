@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { advanceTime, expect, openApp, test } from './support';
+import { createDisplayEmulator } from './support/displays';
 import { getAlarmBanner, getReadout, readReadout } from './support/simulator';
 
 async function searchTopics(page: Page, query: string) {
@@ -101,4 +102,15 @@ test('a diagram loads at three times its layout width', async ({ page }) => {
   await getTopicCard(page, 'The capnogram').click();
 
   await expect(page.getByRole('img', { name: /^Two nearly square waves/ })).toHaveJSProperty('naturalWidth', 1050);
+});
+
+test('the list scrolls from the margin of a tablet', async ({ page }) => {
+  await searchTopics(page, '');
+  const emulateDisplay = await createDisplayEmulator(page);
+  await emulateDisplay('820x1180');
+
+  await page.mouse.move(20, 600);
+  await page.mouse.wheel(0, 600);
+
+  await expect(getHeading(page, 'Alarms')).toBeInViewport();
 });

@@ -7,13 +7,17 @@ import { Button, type ButtonAction } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Typography } from './Typography';
+import { useIsWindowShort } from './use-window-size-class';
 
 type EmptyStateProps = { icon: IconName; title?: string; message: string; action?: ButtonAction };
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  // In a short window the icon would push the action out of view.
+  const hasIcon = !useIsWindowShort();
+
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={64} />
+      {hasIcon && <IconTile icon={icon} size={64} />}
       <View style={styles.text}>
         {title ? (
           <Typography role="heading" variant="heading" align="center">

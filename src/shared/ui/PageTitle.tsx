@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, fontScaleLimits } from '@/shared/theme';
 
 import { Typography } from './Typography';
 
-type PageTitleProps = { title: string; subtitle?: string };
+export type PageTitleProps = { title: string; subtitle?: string; style?: StyleProp<ViewStyle> };
 
-export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
+export function PageTitle({ title, subtitle, style }: PageTitleProps): ReactElement {
   return (
-    <View>
+    <View style={style}>
       <Typography role="heading" variant="title" maxFontScale={fontScaleLimits.title}>
         {title}
       </Typography>

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { colors, fontScaleLimits, panelColors, radii, shadows, space } from '@/shared/theme';
+import { colors, fontScaleLimits, maxWidths, panelColors, radii, shadows, space } from '@/shared/theme';
 
 import type { ButtonAction } from './Button';
 import { InlineAction } from './InlineAction';
@@ -45,26 +45,28 @@ export function Snackbar({ message, action, onDismiss, edge = 'bottom' }: Snackb
   }, [message, timeoutMs]);
 
   return (
-    <Animated.View style={[styles.snackbar, !action && styles.inert, styles[edge], fadeStyle]}>
-      <Typography
-        role="status"
-        variant="detailMedium"
-        color={panelColors.text}
-        maxFontScale={fontScaleLimits.compact}
-        style={styles.message}
-      >
-        {message}
-      </Typography>
-      {action && <InlineAction {...action} color={colors.accentBorder} />}
-    </Animated.View>
+    <View style={[styles.frame, styles[edge]]}>
+      <Animated.View style={[styles.snackbar, !action && styles.inert, fadeStyle]}>
+        <Typography
+          role="status"
+          variant="detailMedium"
+          color={panelColors.text}
+          maxFontScale={fontScaleLimits.compact}
+          style={styles.message}
+        >
+          {message}
+        </Typography>
+        {action && <InlineAction {...action} color={colors.accentBorder} />}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'box-none' },
   snackbar: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    width: '100%',
+    maxWidth: maxWidths.sheet,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,

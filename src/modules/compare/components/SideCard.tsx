@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Scenario } from '@/engine';
-import { formatSettingsSummary } from '@/shared/format';
+import { formatSettingsSummary, NO_BREAK_SPACE } from '@/shared/format';
 import { colors, fontScaleLimits, radii, space } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { FittedText } from '@/shared/ui/FittedText';
@@ -48,7 +48,7 @@ export function SideCard({ side, scenario, isEditing, onPress }: SideCardProps):
           numberOfLines={2}
           maxFontScale={fontScaleLimits.dense}
         >
-          {summary}
+          {summary.replace(/ (?=\d)/g, NO_BREAK_SPACE)}
         </FittedText>
         <Icon name={isEditing ? 'chevron-up' : 'pencil'} size={14} color={color} />
       </View>

@@ -20,11 +20,11 @@ export function DisclaimerScreen({ onAccept }: { onAccept: () => void }): ReactE
 
   return (
     <LinearGradient colors={gradients.backdrop} style={styles.fill}>
-      <SafeAreaView style={[styles.fill, hasTwoColumns && styles.row]}>
+      <SafeAreaView style={[styles.fill, hasTwoColumns ? styles.row : styles.stack]}>
         <ScrollView
           tabIndex={0}
           alwaysBounceVertical={false}
-          style={styles.fill}
+          style={styles.scrollView}
           contentContainerStyle={[styles.column, styles.body]}
         >
           {!hasTwoColumns && <BrandBanner variant={height >= MIN_LARGE_BANNER_HEIGHT_PT ? 'large' : 'inline'} />}
@@ -59,6 +59,9 @@ function AcceptButton({ onPress }: { onPress: () => void }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  stack: { justifyContent: 'center' },
+  // On a tablet the limit keeps the button near the statements.
+  scrollView: { flex: 1, maxHeight: 720 },
   column: {
     width: '100%',
     maxWidth: maxWidths.sheet,

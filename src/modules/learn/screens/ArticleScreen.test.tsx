@@ -7,7 +7,8 @@ import { pressButton } from '@test/ui-actions';
 import { ArticleScreen } from './ArticleScreen';
 
 async function renderArticle(params) {
-  const navigation = { popTo: jest.fn(), push: jest.fn() };
+  const push = jest.fn();
+  const navigation = { popTo: jest.fn(), push, isFocused: () => push.mock.calls.length === 0 };
   const { session } = await renderWithSession(<ArticleScreen navigation={navigation} route={{ params }} />);
   await screen.findByText('Read next');
   return { navigation, session };
@@ -72,4 +73,13 @@ it('passes isFromTutorial on to a related topic', async () => {
   pressButton(/^Apnoea alarm/);
 
   expect(navigation.push).toHaveBeenCalledWith('Article', { topicId: 'apnoea-alarm', isFromTutorial: true });
+});
+
+it('opens a related topic once on a double tap', async () => {
+  const { navigation } = await renderArticle({ topicId: 'psv' });
+
+  pressButton(/^Apnoea alarm/);
+  pressButton(/^Apnoea alarm/);
+
+  expect(navigation.push).toHaveBeenCalledTimes(1);
 });

@@ -12,6 +12,7 @@ import { Screen } from '@/shared/ui/Screen';
 import { StackHeader } from '@/shared/ui/StackHeader';
 import { Typography } from '@/shared/ui/Typography';
 import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
+import { useIsWindowShort } from '@/shared/ui/use-window-size-class';
 
 import { ArticleSection } from '../components/ArticleSection';
 import { DiagramFigure } from '../components/DiagramFigure';
@@ -26,6 +27,8 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
   const { topicId, isFromTutorial } = route.params;
   const topic = getTopic(topicId);
   const session = useSession();
+  // In a short window a footer would take a quarter of the reading height.
+  const isActionInHeader = useIsWindowShort();
   const isFirstFrame = useIsFirstFrame();
 
   function openSimulator(): void {
@@ -33,11 +36,20 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
     navigation.popTo('Home', { screen: 'Simulator' });
   }
 
+  const action = !isFromTutorial && (
+    <Button
+      label="Open in simulator"
+      icon="play"
+      size={isActionInHeader ? 'compact' : 'regular'}
+      onPress={openSimulator}
+    />
+  );
+
   return (
     <Screen
       isScrollable
-      header={<StackHeader title={TOPIC_GROUP_TITLES[topic.group]} />}
-      footer={!isFromTutorial && <Button label="Open in simulator" icon="play" onPress={openSimulator} />}
+      header={<StackHeader title={TOPIC_GROUP_TITLES[topic.group]} action={isActionInHeader && action} />}
+      footer={!isActionInHeader && action}
     >
       <PageTitle title={topic.title} subtitle={topic.summary} />
       <Typography>{preventNumberBreaks(topic.body)}</Typography>
@@ -51,6 +63,11 @@ export function ArticleScreen({ navigation, route }: RootScreenProps<'Article'>)
 function ArticleDetails({ navigation, route }: RootScreenProps<'Article'>): ReactElement {
   const { topicId, isFromTutorial } = route.params;
   const topic = getTopic(topicId);
+
+  function openRelatedTopic(relatedId: string): void {
+    // A second tap that is queued while the next article renders would push it twice.
+    if (navigation.isFocused()) navigation.push('Article', { topicId: relatedId, isFromTutorial });
+  }
 
   return (
     <>
@@ -85,11 +102,7 @@ function ArticleDetails({ navigation, route }: RootScreenProps<'Article'>): Reac
 
       <TitledSection title="Read next">
         {topic.relatedTopicIds.map((relatedId) => (
-          <TopicCard
-            key={relatedId}
-            topic={getTopic(relatedId)}
-            onPress={() => navigation.push('Article', { topicId: relatedId, isFromTutorial })}
-          />
+          <TopicCard key={relatedId} topic={getTopic(relatedId)} onPress={() => openRelatedTopic(relatedId)} />
         ))}
       </TitledSection>
     </>

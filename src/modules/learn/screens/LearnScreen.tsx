@@ -6,13 +6,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { LearnTopic } from '@/content/topics';
 import { formatCount } from '@/shared/format';
 import { useRootNavigation } from '@/shared/routes';
-import { SCREEN_PADDING, space } from '@/shared/theme';
+import { space } from '@/shared/theme';
+import { CardRow, useCardColumnCount } from '@/shared/ui/CardRow';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { ListCell } from '@/shared/ui/ListCell';
-import { PageTitle } from '@/shared/ui/PageTitle';
-import { Screen } from '@/shared/ui/Screen';
-import { TabHeader } from '@/shared/ui/TabHeader';
+import { Screen, useScrollContentStyle } from '@/shared/ui/Screen';
+import { TabHeader, TabTitle } from '@/shared/ui/TabHeader';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
 
 import { LinkedTopicCard } from '../components/LinkedTopicCard';
@@ -25,7 +25,7 @@ export function LearnScreen(): ReactElement {
   const linkedTopic = useLinkedTopic();
 
   return (
-    <Screen header={<TabHeader />}>
+    <Screen header={<TabHeader title="Learn" />}>
       {/* The key resets the query and the scroll position, so that a newly linked topic's steps are in view. */}
       <TopicList key={linkedTopic?.id} linkedTopic={linkedTopic} />
     </Screen>
@@ -35,10 +35,11 @@ export function LearnScreen(): ReactElement {
 function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactElement {
   const navigation = useRootNavigation();
   const [query, setQuery] = useState('');
-  const items = buildTopicList(query);
+  const items = buildTopicList(query, useCardColumnCount());
+  const contentStyle = useScrollContentStyle();
   const listRef = useRef<FlashListRef<TopicListItem>>(null);
   const isSearching = query.trim() !== '';
-  const topicCount = items.filter((item) => item.type === 'topic').length;
+  const topicCount = items.flatMap((item) => (item.type === 'row' ? item.topics : [])).length;
   useScrollToTop(listRef);
   useAnnouncement(isSearching ? `${formatCount(topicCount, 'topic')} found` : null);
 
@@ -58,12 +59,16 @@ function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactEl
         item.type === 'heading' ? (
           <GroupHeading title={item.title} detail={formatCount(item.topicCount, 'topic')} style={styles.heading} />
         ) : (
-          <TopicCard topic={item.topic} onPress={() => openTopic(item.topic.id)} style={styles.card} />
+          <CardRow
+            items={item.topics}
+            renderCard={(topic) => <TopicCard topic={topic} onPress={() => openTopic(topic.id)} style={styles.card} />}
+            style={styles.row}
+          />
         )
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          <PageTitle title="Learn" subtitle="Read for two minutes, then try it." />
+          <TabTitle title="Learn" subtitle="Read for two minutes, then try it." />
           <SearchField label="Search topics" value={query} onChangeText={setQuery} />
           {linkedTopic && !isSearching && <LinkedTopicCard topic={linkedTopic} />}
         </View>
@@ -80,14 +85,14 @@ function TopicList({ linkedTopic }: { linkedTopic: LearnTopic | null }): ReactEl
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.listContent}
+      contentContainerStyle={contentStyle}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  listContent: { paddingHorizontal: SCREEN_PADDING, paddingBottom: space.xl },
-  header: { gap: space.md, paddingTop: space.lg },
+  header: { gap: space.md },
   heading: { paddingTop: space.xl },
-  card: { marginTop: space.sm },
+  row: { marginTop: space.sm },
+  card: { flexGrow: 1 },
 });

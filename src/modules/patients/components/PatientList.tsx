@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PATIENTS } from '@/content/patients';
 import type { PatientProfile } from '@/engine';
@@ -7,10 +7,14 @@ import { SCREEN_PADDING, space } from '@/shared/theme';
 
 import { PatientCard } from './PatientCard';
 
-type PatientListProps = { currentPatientId: string; onSelect: (patient: PatientProfile) => void };
+type PatientListProps = {
+  currentPatientId: string;
+  onSelect: (patient: PatientProfile) => void;
+  contentStyle?: StyleProp<ViewStyle>;
+};
 
 /** Scrolls and pads itself, and opens centred on the current patient. Inside a Sheet, set `bodyHeight`. */
-export function PatientList({ currentPatientId, onSelect }: PatientListProps): ReactElement {
+export function PatientList({ currentPatientId, onSelect, contentStyle }: PatientListProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [currentCenterY, setCurrentCenterY] = useState(0);
@@ -24,7 +28,7 @@ export function PatientList({ currentPatientId, onSelect }: PatientListProps): R
     <ScrollView
       ref={scrollViewRef}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      contentContainerStyle={styles.grid}
+      contentContainerStyle={[styles.grid, contentStyle]}
     >
       {PATIENTS.map((patient) => {
         const isCurrent = patient.id === currentPatientId;

@@ -4,7 +4,7 @@ import { createScenario, type PatientProfile } from '@/engine';
 import { useSession, useSessionState } from '@/modules/simulator';
 import { useRootNavigation } from '@/shared/routes';
 import { IconButton } from '@/shared/ui/IconButton';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen, useScrollContentStyle } from '@/shared/ui/Screen';
 import { StackHeader } from '@/shared/ui/StackHeader';
 
 import { PatientList } from '../components/PatientList';
@@ -13,6 +13,7 @@ export function PatientPickerScreen(): ReactElement {
   const navigation = useRootNavigation();
   const session = useSession();
   const currentPatientId = useSessionState((state) => state.snapshot.scenario.patient.id);
+  const contentStyle = useScrollContentStyle();
 
   function loadPatient(patient: PatientProfile): void {
     session.loadScenario(createScenario(patient));
@@ -26,7 +27,7 @@ export function PatientPickerScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title="Choose a patient" action={compareButton} />}>
-      <PatientList currentPatientId={currentPatientId} onSelect={loadPatient} />
+      <PatientList currentPatientId={currentPatientId} onSelect={loadPatient} contentStyle={contentStyle} />
     </Screen>
   );
 }

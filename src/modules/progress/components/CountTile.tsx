@@ -23,5 +23,5 @@ export function CountTile({ count, singularLabel, pluralLabel }: CountTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: space.xs, paddingVertical: space.md },
+  tile: { flex: 1, justifyContent: 'center', gap: space.xs, paddingVertical: space.md },
 });

@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TUTORIALS } from '@/content/tutorials';
 import { useRootNavigation } from '@/shared/routes';
-import { SCREEN_PADDING, space, toneColors } from '@/shared/theme';
+import { space, toneColors } from '@/shared/theme';
 import { Card } from '@/shared/ui/Card';
 import { ConfirmDialog } from '@/shared/ui/ConfirmDialog';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -13,10 +13,9 @@ import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { InlineAction } from '@/shared/ui/InlineAction';
 import { ListCell } from '@/shared/ui/ListCell';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
-import { PageTitle } from '@/shared/ui/PageTitle';
-import { Screen } from '@/shared/ui/Screen';
+import { Screen, useScrollContentStyle } from '@/shared/ui/Screen';
 import { Snackbar } from '@/shared/ui/Snackbar';
-import { TabHeader } from '@/shared/ui/TabHeader';
+import { TabHeader, TabTitle } from '@/shared/ui/TabHeader';
 import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { describeDeleteError, useAttempts, useStorage, useUndoableDelete, type Attempt } from '@/storage';
 
@@ -29,6 +28,7 @@ const [FIRST_TUTORIAL] = TUTORIALS;
 
 export function ProgressScreen(): ReactElement {
   const navigation = useRootNavigation();
+  const contentStyle = useScrollContentStyle();
   const store = useStorage();
   const now = useCurrentDate();
   const { items: attempts, status, retry } = useAttempts();
@@ -65,9 +65,7 @@ export function ProgressScreen(): ReactElement {
 
   const header = (
     <>
-      <View style={styles.title}>
-        <PageTitle title="Progress" subtitle="Your scores, kept on this device." />
-      </View>
+      <TabTitle title="Progress" subtitle="Your scores, kept on this device." style={styles.title} />
       {attempts.length > 0 && (
         <>
           <ProgressOverview attempts={attempts} />
@@ -103,7 +101,7 @@ export function ProgressScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<TabHeader />}>
+    <Screen header={<TabHeader title="Progress" />}>
       <FlashList
         ref={listRef}
         data={isFirstFrame ? [] : attempts}
@@ -123,7 +121,7 @@ export function ProgressScreen(): ReactElement {
         ListEmptyComponent={isFirstFrame ? null : placeholder}
         // Anchoring the visible rows would scroll a new first row, or the summary above it, out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.listContent}
+        contentContainerStyle={[contentStyle, styles.listContent]}
       />
       {feedback && <Snackbar {...feedback} />}
       {clearError !== null && <Snackbar message={clearError} onDismiss={() => setClearError(null)} />}
@@ -149,7 +147,7 @@ export function ProgressScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of a Snackbar.
-  listContent: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 72 },
-  title: { paddingTop: space.lg, paddingBottom: space.md },
+  listContent: { paddingBottom: 72 },
+  title: { marginBottom: space.md },
   historyHeading: { marginTop: space.xs },
 });

@@ -73,7 +73,7 @@ export function TutorialCard({ tutorial, status, bestScore, onOpen }: TutorialCa
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingVertical: 14 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 10, paddingVertical: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   stack: { gap: space.xs },
   fill: { flex: 1 },

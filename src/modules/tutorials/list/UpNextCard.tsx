@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TUTORIALS, type Tutorial } from '@/content/tutorials';
 import { useRootNavigation } from '@/shared/routes';
@@ -7,6 +7,7 @@ import { colors, space } from '@/shared/theme';
 import { Button, type ButtonAction } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsWindowWide } from '@/shared/ui/use-window-size-class';
 import { usePrefs } from '@/storage';
 
 import { findLowestScoredTutorial, findNextTutorial, type BestScores } from '../course-order';
@@ -23,6 +24,7 @@ type Suggestion = { title: string; message: string; action: ButtonAction };
 export function UpNextCard({ bestScores, latestTutorialId, onOpen }: UpNextCardProps): ReactElement {
   const navigation = useRootNavigation();
   const { co2Unit } = usePrefs();
+  const isWide = useIsWindowWide();
   const nextTutorial = findNextTutorial(bestScores, latestTutorialId);
 
   function createSuggestion(): Suggestion {
@@ -51,22 +53,26 @@ export function UpNextCard({ bestScores, latestTutorialId, onOpen }: UpNextCardP
   const { title, message, action } = createSuggestion();
 
   return (
-    <Card variant="highlighted" style={styles.card}>
-      <Typography variant="overline" color={colors.accent}>
-        {nextTutorial ? 'Up next' : 'Course complete'}
-      </Typography>
-      <Typography role="heading" variant="heading">
-        {title}
-      </Typography>
-      <Typography variant="detail" color={colors.textSecondary}>
-        {message}
-      </Typography>
-      <Button {...action} style={styles.button} />
+    <Card variant="highlighted" style={isWide ? styles.wideCard : styles.card}>
+      <View style={[styles.text, isWide && styles.wideText]}>
+        <Typography variant="overline" color={colors.accent}>
+          {nextTutorial ? 'Up next' : 'Course complete'}
+        </Typography>
+        <Typography role="heading" variant="heading">
+          {title}
+        </Typography>
+        <Typography variant="detail" color={colors.textSecondary}>
+          {message}
+        </Typography>
+      </View>
+      <Button {...action} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2 },
-  button: { marginTop: space.sm },
+  card: { gap: 10 },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  text: { gap: 2 },
+  wideText: { flex: 1 },
 });

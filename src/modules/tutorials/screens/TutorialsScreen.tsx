@@ -11,12 +11,13 @@ import {
 } from '@/content/tutorials';
 import { computeBestScores } from '@/modules/progress';
 import { useRootNavigation } from '@/shared/routes';
-import { SCREEN_PADDING, space } from '@/shared/theme';
+import { space } from '@/shared/theme';
+import { CardRow, useCardColumnCount } from '@/shared/ui/CardRow';
 import { GroupHeading } from '@/shared/ui/GroupHeading';
 import { ListPlaceholder } from '@/shared/ui/ListPlaceholder';
-import { PageTitle } from '@/shared/ui/PageTitle';
-import { Screen } from '@/shared/ui/Screen';
-import { TabHeader } from '@/shared/ui/TabHeader';
+import { Screen, useScrollContentStyle } from '@/shared/ui/Screen';
+import { splitIntoRows } from '@/shared/ui/split-into-rows';
+import { TabHeader, TabTitle } from '@/shared/ui/TabHeader';
 import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { useAttempts } from '@/storage';
 
@@ -25,6 +26,8 @@ import { UpNextCard } from '../list/UpNextCard';
 
 export function TutorialsScreen(): ReactElement {
   const navigation = useRootNavigation();
+  const contentStyle = useScrollContentStyle();
+  const columnCount = useCardColumnCount();
   const groups = useIsFirstFrame() ? TUTORIAL_GROUPS.slice(0, 1) : TUTORIAL_GROUPS;
   const { items: attempts, status: listStatus, retry } = useAttempts();
   const bestScores = computeBestScores(attempts);
@@ -42,6 +45,17 @@ export function TutorialsScreen(): ReactElement {
     return attemptedIds.has(id) ? 'unfinished' : 'notStarted';
   }
 
+  function renderCard(tutorial: Tutorial): ReactElement {
+    return (
+      <TutorialCard
+        tutorial={tutorial}
+        status={getStatus(tutorial)}
+        bestScore={bestScores.get(tutorial.id)}
+        onOpen={openTutorial}
+      />
+    );
+  }
+
   function renderGroup(group: TutorialGroup): ReactElement {
     const tutorials = TUTORIALS.filter((tutorial) => tutorial.group === group);
     const completedCount = tutorials.filter(({ id }) => bestScores.has(id)).length;
@@ -52,23 +66,17 @@ export function TutorialsScreen(): ReactElement {
           detail={listStatus === 'ready' ? `${completedCount} of ${tutorials.length} completed` : undefined}
           style={styles.heading}
         />
-        {tutorials.map((tutorial) => (
-          <TutorialCard
-            key={tutorial.id}
-            tutorial={tutorial}
-            status={getStatus(tutorial)}
-            bestScore={bestScores.get(tutorial.id)}
-            onOpen={openTutorial}
-          />
+        {splitIntoRows(tutorials, columnCount).map((row, rowIndex) => (
+          <CardRow key={rowIndex} items={row} renderCard={renderCard} />
         ))}
       </Fragment>
     );
   }
 
   return (
-    <Screen header={<TabHeader />}>
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        <PageTitle title="Tutorials" subtitle="Meet the targets on a simulated patient." />
+    <Screen header={<TabHeader title="Tutorials" />}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={[contentStyle, styles.content]}>
+        <TabTitle title="Tutorials" subtitle="Meet the targets on a simulated patient." />
         <ListPlaceholder status={listStatus} failureMessage="Could not load your scores." onRetry={retry}>
           <UpNextCard bestScores={bestScores} latestTutorialId={attempts[0]?.tutorialId} onOpen={openTutorial} />
         </ListPlaceholder>
@@ -79,6 +87,6 @@ export function TutorialsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, padding: SCREEN_PADDING, paddingTop: space.lg },
+  content: { gap: space.md },
   heading: { marginTop: space.xs },
 });
