@@ -1,4 +1,4 @@
-import { advanceTime } from '../support';
+import { advanceTime, failNextStoreCall } from '../support';
 import { stepSetting } from '../support/simulator';
 import { beginTutorial, completeCheck, continueTutorial, passStep } from '../support/tutorials';
 import { createRelaunchOptions, type SceneGroup } from './scene';
@@ -23,11 +23,13 @@ export const COURSE_SCENES: SceneGroup[] = [
       hint: (page) => pressButtons(page, 'Show hint'),
       missed: completeCheck,
       solution: (page) => pressButtons(page, /^Next step/),
-      async score(page) {
+      async 'score-storage-full'(page) {
         await continueTutorial(page);
         await stepSetting(page, 'Inspiratory time', -7);
+        await failNextStoreCall(page, 'storageFull');
         await passStep(page);
       },
+      score: (page) => pressButtons(page, 'Save again'),
     },
   },
   {

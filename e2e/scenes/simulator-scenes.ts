@@ -147,6 +147,8 @@ export const SIMULATOR_SCENES: SceneGroup[] = [
         await selectTab(page, 'Waveforms');
         await pressButtons(page, /^Edit B/);
       },
+      'patient-sheet': (page) => pressButtons(page, 'Choose a patient for B'),
+      'rejected-copy': (page) => pressButtons(page, /^Child with bronchiolitis/, /^Copy A/),
     },
   },
 ];

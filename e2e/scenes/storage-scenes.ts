@@ -6,7 +6,7 @@ import { crashProgressScreen } from '../support/crash';
 import { createRelaunchOptions, type SceneGroup } from './scene';
 import { blockStoreRead, pressButtons, selectTab } from './steps';
 
-const LONGEST_PRESET_NAME = 'Wednesday “WARD ROUND” 🫁 with HIGH PEEP!';
+const LONGEST_PRESET_NAME = 'Wednesday WARD ROUND: ARDS and HIGH PEEP';
 
 const PRESETS = [createPreset(), createPreset({ id: 'preset-2', name: 'Bed 4' })];
 
