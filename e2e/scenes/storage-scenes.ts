@@ -24,7 +24,12 @@ export const STORAGE_SCENES: SceneGroup[] = [
     name: 'presets',
     launchOptions: createRelaunchOptions({ presets: PRESETS, shouldFailPrefetch: true }),
     scenes: {
-      save: (page) => pressButtons(page, 'Save preset'),
+      async 'read-error'(page) {
+        await failNextStoreCall(page, 'readFailed');
+        await pressButtons(page, 'Presets');
+        await page.getByRole('button', { name: 'Retry' }).waitFor();
+      },
+      save: (page) => pressButtons(page, 'Close', 'Save preset'),
       async 'name-too-long'(page) {
         await page.getByRole('textbox', { name: 'Preset name' }).fill(`Late ${LONGEST_PRESET_NAME}`);
         await pressButtons(page, 'Save');
@@ -35,11 +40,7 @@ export const STORAGE_SCENES: SceneGroup[] = [
         await pressButtons(page, 'Save');
       },
       saved: (page) => pressButtons(page, 'Save'),
-      async 'read-error'(page) {
-        await failNextStoreCall(page, 'readFailed');
-        await pressButtons(page, 'Presets');
-      },
-      list: (page) => pressButtons(page, 'Retry'),
+      list: (page) => pressButtons(page, 'Presets'),
       deleted: (page) => pressButtons(page, 'Delete Bed 4'),
       async 'blank-name'(page) {
         await pressButtons(page, 'Rename ARDS low VT');
