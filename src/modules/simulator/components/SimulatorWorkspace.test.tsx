@@ -62,10 +62,10 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 describe('simulated time', () => {
-  it('stops in the background and resumes without a jump', async () => {
+  it.each(['background', 'inactive'])('stops in the %s app state and resumes without a jump', async (appState) => {
     const { session } = await renderWithSession(<SimulatorWorkspace />);
 
-    setAppState('background');
+    setAppState(appState);
     expect(measureTicksInOneSecond(session)).toBe(0);
 
     setAppState('active');

@@ -94,6 +94,15 @@ describe('hint', () => {
     expect(screen.queryByText('Half points')).toBeNull();
   });
 
+  it('stops the clock while its confirmation is open', async () => {
+    await beginAttempt();
+
+    await pressText('Hint');
+    advanceSeconds(5);
+
+    expect(screen.getByLabelText('3:00 left')).toBeOnTheScreen();
+  });
+
   it('requests confirmation only the first time', async () => {
     await beginAttempt();
     await pressText('Hint');
