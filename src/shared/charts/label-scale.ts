@@ -14,7 +14,7 @@ export function estimateTextWidth(spans: readonly TextSpan[], characterWidthEm =
   );
 }
 
-/** Follows the system's `fontScale` up to the lowest of `maxScales`, the scales at which a chart runs out of room. */
+/** Follows the system's `fontScale` up to the lowest of `maxScales`, the largest scales at which the labels fit. */
 export function limitLabelScale(fontScale: number, ...maxScales: number[]): number {
   return clamp(Math.min(fontScale, ...maxScales), 1, fontScaleLimits.compact);
 }

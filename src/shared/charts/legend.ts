@@ -34,7 +34,9 @@ export function buildLegendLabels(lanes: readonly Lane<SeriesStyle>[], layout: W
 /** Each series' value at the sample `index`. It replaces the legend, so it carries the names too. */
 export function buildTitleRowReadings(lanes: readonly Lane[], layout: WaveformLayout, index: number): Label[] {
   return alignWithTitles(lanes, layout, ({ series, precision }) =>
-    series.flatMap((each) => createReadingSpans(each, formatReading(each, index, precision), layout.titleVariant)),
+    series.flatMap((oneSeries) =>
+      createReadingSpans(oneSeries, formatReading(oneSeries, index, precision), layout.titleVariant),
+    ),
   );
 }
 
@@ -42,11 +44,15 @@ export function buildTitleRowReadings(lanes: readonly Lane[], layout: WaveformLa
 export function buildColumnReadings(lanes: readonly Lane[], layout: WaveformLayout, index: number): Label[] {
   return lanes.flatMap(({ title, series, precision }, laneIndex) => {
     const { y, height } = layout.plots[laneIndex]!;
-    return series.map((each, lineIndex): Label => ({
+    return series.map((oneSeries, lineIndex): Label => ({
       x: layout.labelsRight,
       y: y + height / 2 + (lineIndex - (series.length - 1) / 2) * COLUMN_LINE_SPACING * layout.labelScale,
       align: 'right',
-      spans: createReadingSpans({ name: title, ...each }, formatReading(each, index, precision), 'valueSmall'),
+      spans: createReadingSpans(
+        { name: title, ...oneSeries },
+        formatReading(oneSeries, index, precision),
+        'valueSmall',
+      ),
     }));
   });
 }

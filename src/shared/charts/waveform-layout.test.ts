@@ -20,7 +20,7 @@ describe('labelScale', () => {
     [0.85, 1],
     [1.3, 1.3],
     [2, 1.3],
-  ])('at a font scale of %d is %d where there is room', (fontScale, expected) => {
+  ])('at a font scale of %d is %d where the labels fit', (fontScale, expected) => {
     expect(layOutLanes(3, 200, { fontScale }).labelScale).toBe(expected);
   });
 

@@ -14,7 +14,7 @@ import { computeMeanBpDrop, isSameAgeGroup, isSamePatient } from './evidence';
 
 /** Scales the importance of a difference in MAP that comes from `baseMap` and not from ventilation. */
 const BASELINE_MEAN_BP_WEIGHT = 0.25;
-/** Shock raises no alarm, and would otherwise lose its place to the much larger differences in airway pressure. */
+/** Shock raises no alarm, and would otherwise rank below the much larger differences in airway pressure. */
 const HYPOTENSION_WEIGHT = 3;
 /** Ten percentage points, less a margin for floating-point residue. */
 const NOTABLE_FIO2_FRACTION = 0.095;

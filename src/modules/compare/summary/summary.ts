@@ -53,7 +53,7 @@ function describeLargestDifference(contrasts: Contrasts): string {
   return isNotable ? statement : `The two are close: ${statement}`;
 }
 
-/** Without the alarm sentence, two similar sides would read as two safe ones. Returns at most one sentence. */
+/** Returns at most one sentence, without which two similar sides would read as two safe ones. */
 function describeSharedHazard({ A, B }: Pair<Outcome>, contrasts: Contrasts): string[] {
   if (A.alarms.length > 0 && B.alarms.length > 0) return ['Both raise alarms.'];
   const areBothOutOfRange = Object.values(contrasts).some(

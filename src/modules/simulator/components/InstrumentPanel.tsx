@@ -9,7 +9,7 @@ import { PanelTabs } from '@/shared/ui/PanelTabs';
 import { AlarmBanner } from '../alarms/AlarmBanner';
 import { useSession, useSessionState } from '../session/SessionProvider';
 import { BedsideMonitor } from '../traces/BedsideMonitor';
-import { hasRoomBesideLanes } from '../traces/frozen/frozen-arrangement';
+import { canFitLoopsBesideLanes } from '../traces/frozen/frozen-arrangement';
 import { VentilatorTraces } from '../traces/VentilatorTraces';
 import { TrendsView } from '../trends/TrendsView';
 import { PanelTabRail } from './PanelTabRail';
@@ -34,7 +34,7 @@ export function InstrumentPanel({ isTablet, tabsVariant }: InstrumentPanelProps)
   const areTracesFrozen = isFrozen && tab !== 'trends';
 
   function renderInstruments(size: Size): ReactElement {
-    const frozenContent = hasRoomBesideLanes(size) ? 'wideFrozen' : 'frozen';
+    const frozenContent = canFitLoopsBesideLanes(size) ? 'wideFrozen' : 'frozen';
     const density = chooseReadoutDensity(areTracesFrozen ? frozenContent : tab, size.height, fontScale);
     return (
       <>

@@ -21,7 +21,7 @@ const REGULAR_ROWS: ReadoutRow[] = [
   VITALS_ROW,
 ];
 
-/** The same numbers in two rows without units, which leaves a short screen room for its traces. */
+/** The same numbers in two rows without units, which leaves more height for the traces. */
 const DENSE_ROWS: ReadoutRow[] = [
   { variant: 'dense', hasDivider: true, metrics: ['pip', 'pplat', 'meanPaw', 'peep', 'autoPeep', 'meanBp'] },
   { variant: 'dense', hasDivider: false, metrics: ['vte', 'minuteVol', 'totalRate', 'fio2', 'spo2', 'etco2'] },

@@ -67,7 +67,7 @@ it('highlights a number in alarm', async () => {
   expect(screen.getByRole('button', { name: /^SpO₂.*alert$/ })).toHaveStyle({ backgroundColor: alarmColors.high.fill });
 });
 
-it('asks for the explanation of a tapped number', async () => {
+it('requests the explanation of a tapped number', async () => {
   const { session } = await renderMonitor();
 
   fireEvent.press(screen.getByRole('button', { name: /^BP/ }));

@@ -8,7 +8,7 @@ import { space } from '@/shared/theme';
 import { useSessionState } from '../session/SessionProvider';
 import { VentilatorStrip, type VentilatorStripVariant } from './bedside/VentilatorStrip';
 import { VitalSigns, type VitalSignsVariant } from './bedside/VitalSigns';
-import { hasRoomBesideLanes } from './frozen/frozen-arrangement';
+import { canFitLoopsBesideLanes } from './frozen/frozen-arrangement';
 import { FrozenTraces } from './frozen/FrozenTraces';
 import { SweepChart } from './live/SweepChart';
 import { useLaneTemplates } from './use-lane-templates';
@@ -41,7 +41,7 @@ export function BedsideMonitor(): ReactElement {
 }
 
 function FrozenMonitor({ size }: { size: Size }): ReactElement {
-  const isWide = hasRoomBesideLanes(size);
+  const isWide = canFitLoopsBesideLanes(size);
   const vitalSigns = <VitalSigns variant="row" />;
 
   return (

@@ -27,7 +27,7 @@ it.each<[string, Partial<VentSettings>, RegExp]>([
   expect(interpretPatient(patientId, settings).title).toMatch(expected);
 });
 
-it('does not call the PaCO2 of overventilated COPD a compensation', () => {
+it('does not report the PaCO2 of overventilated COPD as a compensation', () => {
   const gas = { ...NORMAL_GAS, ph: 7.46, paco2: 43, hco3: 29.3 };
 
   expect(interpretBloodGas(gas, createScenario(getPatient('copd')), 'mmHg').title).toBe('Post-hypercapnic alkalosis.');
@@ -61,11 +61,11 @@ it.each([
   ['acute-asthma', 7, /^The pH is dangerously low/],
   ['healthy-passive', 8, /^No hypoxaemia/],
   ['healthy-passive', 26, /^The pH is dangerously high/],
-])('judges the pH of %s at rateBpm %d', (patientId, rateBpm, expected) => {
+])('evaluates the pH of %s at rateBpm %d', (patientId, rateBpm, expected) => {
   expect(interpretPatient(patientId, { rateBpm }).message).toMatch(expected);
 });
 
-it('calls nothing acceptable or on target while the gases are still changing', () => {
+it('reports no value as acceptable or on target while the gases are still changing', () => {
   const gas = { ...NORMAL_GAS, ph: 7.31, paco2: 52, pao2: 65, spo2: 92, fio2: 60, isSettling: true };
 
   expect(interpretBloodGas(gas, createScenario(getPatient('ards')), 'mmHg').message).toBe('Low PaO₂ on 60% oxygen.');

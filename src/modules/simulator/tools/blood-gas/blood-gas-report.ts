@@ -81,7 +81,7 @@ function describeOxygenAim(gas: BloodGas, scenario: Scenario, co2Unit: Co2Unit):
     : 'Saturation is on target for this patient.';
 }
 
-/** One disorder spans both permissive hypercapnia and an emergency, so its name alone does not say how to act. */
+/** One disorder spans both permissive hypercapnia and an emergency, so its name does not indicate the severity. */
 function describePh({ ph, paco2, isSettling }: BloodGas, scenario: Scenario, co2Unit: Co2Unit): string | null {
   const severityStatus = getRangeStatus('ph', ph, TOLERATED_PH_RANGE, co2Unit);
   if (severityStatus !== 'inRange') return `The pH is dangerously ${severityStatus}.`;

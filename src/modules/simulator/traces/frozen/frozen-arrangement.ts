@@ -8,12 +8,12 @@ const FIXED_HEIGHT = 210;
 const MIN_LANE_HEIGHT = 44;
 const MIN_SIDE_BY_SIDE_WIDTH = 560;
 
-export function hasRoomBesideLanes({ width, height }: Size): boolean {
+export function canFitLoopsBesideLanes({ width, height }: Size): boolean {
   return width >= MIN_SIDE_BY_SIDE_WIDTH && width > height;
 }
 
 export function chooseArrangement({ width, height }: Size, laneCount: number): FrozenArrangement {
-  if (hasRoomBesideLanes({ width, height })) return 'beside';
+  if (canFitLoopsBesideLanes({ width, height })) return 'beside';
   if (height >= FIXED_HEIGHT + laneCount * MIN_LANE_HEIGHT) return 'below';
   return height >= FIXED_HEIGHT + MIN_LANE_HEIGHT ? 'switched' : 'exclusive';
 }

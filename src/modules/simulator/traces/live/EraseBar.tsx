@@ -14,7 +14,7 @@ type EraseBarProps = { lane: LaneTemplate; plot: Plot; labelScale: number; displ
 /** Covers the stroke of a trace that ends at an edge of the bar, or runs along an edge of the plot. */
 const MARGIN = 1;
 
-/** The old trace fades out ahead of the bar, because a hard edge leaves a detached sliver of each steep stroke. */
+/** The old trace fades out ahead of the bar, because a hard edge leaves a detached fragment of each steep stroke. */
 const FADE_WIDTH = 5;
 const FADE_COLORS = [panelColors.background, `${panelColors.background}00`] as const;
 

@@ -28,7 +28,7 @@ export function layOutSweep(
   return { ...layout, plots };
 }
 
-/** The erase bar would cut a mark into fragments, so it spares the mark row, and the marks within its span are omitted. */
+/** The erase bar would cut a mark into fragments, so it ends above the mark row, and marks in its span are omitted. */
 export function omitErasedMarks(lane: Lane, sampleCount: number): Lane {
   const isDisplayed = (index: number): boolean =>
     index >= MAX_LAG_TICKS - TARGET_LAG_TICKS && index < sampleCount - TARGET_LAG_TICKS;

@@ -15,10 +15,10 @@ function haveTracesChanged(state: SessionState, previousState: SessionState): bo
 }
 
 /**
- * Calls `draw` on every change of the traces, without a render. `playedTicks` counts the ticks played since the chart
+ * Calls `drawTraces` whenever they change, without a render. `playedTicks` counts the ticks played since the chart
  * appeared, up to the newest sample. Returns the same count, fractional, up to the sample on display in this frame.
  */
-export function useDisplayClock(draw: (state: SessionState, playedTicks: number) => void): SharedValue<number> {
+export function useDisplayClock(drawTraces: (state: SessionState, playedTicks: number) => void): SharedValue<number> {
   const session = useSession();
   const isRunning = useSessionState((state) => state.isRunning);
   const playedTicksRef = useRef(0);
@@ -36,14 +36,14 @@ export function useDisplayClock(draw: (state: SessionState, playedTicks: number)
   useEffect(() => frameCallback.setActive(isRunning), [frameCallback, isRunning]);
 
   useLayoutEffect(() => {
-    draw(session.getState(), playedTicksRef.current);
+    drawTraces(session.getState(), playedTicksRef.current);
     return session.subscribe((state, previousState) => {
       if (!haveTracesChanged(state, previousState)) return;
       playedTicksRef.current += countPlayedTicks(previousState.snapshot.tick, state.snapshot.tick);
-      draw(state, playedTicksRef.current);
+      drawTraces(state, playedTicksRef.current);
       newestTick.set(playedTicksRef.current);
     });
-  }, [draw, newestTick, session]);
+  }, [drawTraces, newestTick, session]);
 
   return displayTick;
 }
