@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TUTORIALS } from '@/content/tutorials';
 import { useRootNavigation } from '@/shared/routes';
@@ -63,9 +63,10 @@ export function ProgressScreen(): ReactElement {
     store.clearAttempts().catch((error: unknown) => setClearError(describeDeleteError(error)));
   }
 
+  const title = <TabTitle title="Progress" subtitle="Your scores, kept on this device." style={styles.title} />;
   const header = (
     <>
-      <TabTitle title="Progress" subtitle="Your scores, kept on this device." style={styles.title} />
+      {title}
       {attempts.length > 0 && (
         <>
           <ProgressOverview attempts={attempts} />
@@ -102,27 +103,32 @@ export function ProgressScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title="Progress" />}>
-      <FlashList
-        ref={listRef}
-        data={isFirstFrame ? [] : attempts}
-        keyExtractor={(attempt) => attempt.id}
-        renderItem={({ item, index }) => (
-          <AttemptRow
-            attempt={item}
-            now={now}
-            isFirst={index === 0}
-            isLast={index === attempts.length - 1}
-            onOpen={setSelectedAttempt}
-            onDelete={deleteAttempt}
-          />
-        )}
-        ListHeaderComponent={header}
-        CellRendererComponent={ListCell}
-        ListEmptyComponent={isFirstFrame ? null : placeholder}
-        // Anchoring the visible rows would scroll a new first row, or the summary above it, out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[contentStyle, styles.listContent]}
-      />
+      {/* FlashList mutates its layout during render, so an interruptible render may mount it but not change its data. */}
+      {isFirstFrame ? (
+        <View style={contentStyle}>{title}</View>
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={attempts}
+          keyExtractor={(attempt) => attempt.id}
+          renderItem={({ item, index }) => (
+            <AttemptRow
+              attempt={item}
+              now={now}
+              isFirst={index === 0}
+              isLast={index === attempts.length - 1}
+              onOpen={setSelectedAttempt}
+              onDelete={deleteAttempt}
+            />
+          )}
+          ListHeaderComponent={header}
+          CellRendererComponent={ListCell}
+          ListEmptyComponent={placeholder}
+          // Anchoring the visible rows would scroll a new first row, or the summary above it, out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={[contentStyle, styles.listContent]}
+        />
+      )}
       {feedback && <Snackbar {...feedback} />}
       {clearError !== null && <Snackbar message={clearError} onDismiss={() => setClearError(null)} />}
       <AttemptSheet
