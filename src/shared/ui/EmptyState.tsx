@@ -13,7 +13,7 @@ type EmptyStateProps = { icon: IconName; title?: string; message: string; action
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   // In a short window the icon would push the action out of view.
-  const hasIcon = !useIsWindowShort();
+  const hasIcon = !useIsWindowShort() || action === undefined;
 
   return (
     <View style={styles.container}>

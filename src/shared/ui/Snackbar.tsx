@@ -9,6 +9,7 @@ import { InlineAction } from './InlineAction';
 import { Typography } from './Typography';
 import { useAnnouncement } from './use-announcement';
 import { useTransitionProgress } from './use-transition-progress';
+import { useIsWindowShort } from './use-window-size-class';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
@@ -28,6 +29,7 @@ type SnackbarProps = {
 export function Snackbar({ message, action, onDismiss, edge = 'bottom' }: SnackbarProps): ReactElement {
   const progress = useTransitionProgress(true);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const isHeaderBesidePanel = useIsWindowShort() && edge === 'top';
   useAnnouncement(message);
 
   const [actionTimeoutMs, setActionTimeoutMs] = useState(ACTION_TIMEOUT_MS);
@@ -45,7 +47,7 @@ export function Snackbar({ message, action, onDismiss, edge = 'bottom' }: Snackb
   }, [message, timeoutMs]);
 
   return (
-    <View style={[styles.frame, styles[edge]]}>
+    <View style={[styles.frame, styles[edge], isHeaderBesidePanel && styles.trailingHalf]}>
       <Animated.View style={[styles.snackbar, !action && styles.inert, fadeStyle]}>
         <Typography
           role="status"
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   },
   top: { top: 2 },
   bottom: { bottom: space.md },
+  trailingHalf: { left: '50%', marginLeft: space.lg },
   inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
 });

@@ -1,18 +1,19 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TopicDiagram } from '@/content/topics';
 import { DIAGRAM_IMAGES } from '@/content/topics/images';
-import { colors, maxWidths, panelColors, radii, space } from '@/shared/theme';
+import { colors, panelColors, radii, space } from '@/shared/theme';
 import { Typography } from '@/shared/ui/Typography';
+import { useIsWindowWide } from '@/shared/ui/use-window-size-class';
 
 import { preventNumberBreaks } from '../prevent-number-breaks';
 import { ItemList } from './ItemList';
 
 /** On a wide display the image keeps the size that it was drawn at, and the callouts sit beside it. */
 export function DiagramFigure({ diagram }: { diagram: TopicDiagram }): ReactElement {
-  const isWide = useWindowDimensions().width >= maxWidths.content;
+  const isWide = useIsWindowWide();
   const { source, width, height } = DIAGRAM_IMAGES[diagram.id]!;
 
   return (
