@@ -79,6 +79,19 @@ it('marks a breath that a disconnection interrupted', () => {
   expect(freezeAfter(session, 600).map(({ status }) => status)).toContain('disconnected');
 });
 
+it('selects a breath whose volume peaks in the apnoea after it', () => {
+  const session = createSession();
+  session.advanceTicks(50);
+  session.startComplication('disconnection');
+  session.applySettings({ mode: 'PSV' });
+  session.advanceTicks(1000);
+  session.applyTreatment(getTreatment('disconnection'));
+
+  const breaths = freezeAfter(session, 1000);
+
+  expect(findBreathAt(breaths, breaths[0].selectionIndex)).toBe(breaths[0]);
+});
+
 it('marks the current breath while the circuit is still open', () => {
   const session = createSession();
   session.advanceTicks(50);

@@ -57,7 +57,8 @@ export function readFrozenBreaths({ simulation, snapshot }: TraceSource, sampleC
     const startIndex = bufferedStartTick - windowStartTick;
     const endIndex = Math.min(endTick, visibleStartTick + lastActiveOffset + MAX_PAUSE_TICKS) - windowStartTick;
     const peakIndex = startIndex + Math.max(0, samples.volume.indexOf(computeExtent(samples.volume).max) - 1);
-    const selectionIndex = peakIndex >= 0 ? peakIndex : Math.floor(endIndex / 2);
+    const middleIndex = Math.floor((Math.max(0, startIndex) + endIndex) / 2);
+    const selectionIndex = peakIndex >= 0 && peakIndex < endIndex ? peakIndex : middleIndex;
     return { kind, findings, status, startIndex, endIndex, selectionIndex, samples };
   });
 }
