@@ -9,6 +9,7 @@ import { MeasuredView } from '@/shared/charts/MeasuredView';
 import { countAxisSamples, type TimeAxis } from '@/shared/charts/time-axis';
 import { WaveformChart } from '@/shared/charts/WaveformChart';
 import { formatNumber } from '@/shared/format';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { usePrefs } from '@/storage';
 
 import { useSessionState } from '../../session/SessionProvider';
@@ -85,6 +86,8 @@ function FrozenCharts({
 }: FrozenChartsProps): ReactElement {
   const [cursorIndex, setCursorIndex] = useState(() => findInitialCursorIndex(breaths, countAxisSamples(timeAxis)));
   const [areLoopsRequested, setLoopsRequested] = useState(false);
+  // The second canvas would delay the response to Freeze.
+  const isFirstFrame = useIsFirstFrame();
 
   const canFitLanesAndLoops = arrangement === 'below' || arrangement === 'beside';
   const isSwitchedToLoops = !canFitLanesAndLoops && areLoopsRequested;
@@ -129,7 +132,7 @@ function FrozenCharts({
           {isSelectorVisible && (
             <BreathSelector breaths={breaths} cursorIndex={cursorIndex} onMoveCursor={setCursorIndex} />
           )}
-          {areLoopsVisible && (
+          {areLoopsVisible && !isFirstFrame && (
             <FrozenLoops breaths={breaths} breath={findBreathAt(breaths, cursorIndex)} cursorIndex={cursorIndex} />
           )}
           {loopsFooter}
@@ -142,5 +145,5 @@ function FrozenCharts({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  sideColumn: { maxWidth: 340 },
+  sideColumn: { maxWidth: 340, justifyContent: 'space-between' },
 });
