@@ -12,7 +12,9 @@ import { CURSOR_RIGHT_MARGIN } from './waveform-layout';
 import { WaveformChart } from './WaveformChart';
 
 const SAMPLE_SPACING = 50;
-const LANES = [createChannelLane('pressure', [5, 10, 15, 20], [createReferenceSeries([6, 12, NaN, 24], 'B')])];
+const LANES = [
+  createChannelLane('pressure', [5, 10, 15, 20], [{ ...createReferenceSeries([6, 12, NaN, 24]), name: 'B' }]),
+];
 
 function ChartWithCursor() {
   const [index, setIndex] = useState(0);

@@ -108,6 +108,6 @@ export function createChannelLane(
   return { ...format, series, scale: format.fitScale(computeExtent(...series.map((oneSeries) => oneSeries.values))) };
 }
 
-export function createReferenceSeries(values: ArrayLike<number>, name?: string): Series {
-  return { values, name, color: traceColors.reference, variant: 'dashed' };
+export function createReferenceSeries(values: ArrayLike<number>): Series {
+  return { values, color: traceColors.reference, variant: 'dashed' };
 }

@@ -62,7 +62,9 @@ it('omits a limit beyond the scale', () => {
 });
 
 it('scales a lane to its reference series and names that series', () => {
-  const { plots, texts } = buildScene([createChannelLane('pressure', [5, 15], [createReferenceSeries([5, 55], 'B')])]);
+  const { plots, texts } = buildScene([
+    createChannelLane('pressure', [5, 15], [{ ...createReferenceSeries([5, 55]), name: 'B' }]),
+  ]);
 
   expect(plots[0].yScale.max).toBe(60);
   expect(texts).toContain('- - B');
