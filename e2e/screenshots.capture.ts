@@ -1,9 +1,6 @@
 import { listScenes, SCENE_GROUPS, visitScenes } from './scenes';
 import { test } from './support';
-import { createDisplayEmulator, DISPLAY_NAMES } from './support/displays';
-
-/** The display on which the steps between scenes run. */
-const STEP_DISPLAY_NAME = '390x844';
+import { createDisplayEmulator, DISPLAY_NAMES, STEP_DISPLAY_NAME } from './support/displays';
 
 const sizePattern = new RegExp(process.env.SIZE ?? '.');
 const scenePattern = new RegExp(process.env.SCENE ?? '.');

@@ -14,6 +14,9 @@ export type DisplayName = keyof typeof DISPLAYS;
 
 export const DISPLAY_NAMES = Object.keys(DISPLAYS) as DisplayName[];
 
+/** The display on which the steps between scenes run. */
+export const STEP_DISPLAY_NAME = '390x844';
+
 /** Returns a function that gives `page` the size and the safe-area insets of a display, and a system font scale. */
 export async function createDisplayEmulator(page: Page) {
   const session = await page.context().newCDPSession(page);
