@@ -115,7 +115,9 @@ test('learn', async ({ page }) => {
   await recordResponses(
     page,
     () => relaunchApp(page),
-    ['Learn tab: first opening', () => timeTap(getTab(page, 'Learn'), TOPIC_CARD)],
+    ['Learn tab: screen', () => timeTap(getTab(page, 'Learn'), SELECTED_TAB)],
+    () => relaunchApp(page),
+    ['Learn tab: rows', () => timeTap(getTab(page, 'Learn'), TOPIC_CARD)],
     ['Simulator tab', () => timeTap(getTab(page, 'Simulator'), SELECTED_TAB)],
     ['Learn tab: later opening', () => timeTap(getTab(page, 'Learn'), SELECTED_TAB)],
     ['Open an article', () => timeTap(page.locator(TOPIC_CARD), HEADING)],
@@ -161,7 +163,7 @@ for (const rowCount of [10, 1000]) {
       () => pressButton(page, 'Presets'),
       () => pressButton(page, /^Rename .* on VCV/),
       () => page.getByRole('textbox').fill('Renamed'),
-      [`${name}: rename`, () => timeTap(getButton(page, 'Save'), PRESET_ROW)],
+      [`${name}: rows after a rename`, () => timeTap(getButton(page, 'Save'), PRESET_ROW)],
     );
   });
 }

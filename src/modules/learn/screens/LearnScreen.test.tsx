@@ -10,8 +10,14 @@ import { LearnScreen } from './LearnScreen';
 const LINKED_TOPIC = getTopic('psv');
 const FIRST_ACTION = LINKED_TOPIC.trySteps[0].action;
 
+async function renderLearn() {
+  const result = await renderWithSession(<LearnScreen />);
+  await screen.findByText('Modes');
+  return result;
+}
+
 async function renderWithLinkedTopic() {
-  const { session } = await renderWithSession(<LearnScreen />);
+  const { session } = await renderLearn();
   await act(async () => loadTopicLink(session, LINKED_TOPIC));
   return session;
 }
@@ -21,7 +27,7 @@ function enterQuery(query) {
 }
 
 it('opens the article of a search result', async () => {
-  const { navigationRef } = await renderWithSession(<LearnScreen />);
+  const { navigationRef } = await renderLearn();
 
   enterQuery('apnea');
   pressButton(/^Apnoea alarm/);
@@ -30,7 +36,7 @@ it('opens the article of a search result', async () => {
 });
 
 it('returns from no results to the groups', async () => {
-  await renderWithSession(<LearnScreen />);
+  await renderLearn();
   enterQuery('xylophone');
 
   pressButton('Show all topics');

@@ -14,6 +14,7 @@ import { ListCell } from '@/shared/ui/ListCell';
 import { Screen, useScrollContentStyle } from '@/shared/ui/Screen';
 import { TabHeader, TabTitle } from '@/shared/ui/TabHeader';
 import { useAnnouncement } from '@/shared/ui/use-announcement';
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 
 import { LinkedTopicCard } from '../components/LinkedTopicCard';
 import { SearchField } from '../components/SearchField';
@@ -23,11 +24,12 @@ import { buildTopicList, type TopicListItem } from '../topic-list';
 
 export function LearnScreen(): ReactElement {
   const linkedTopic = useLinkedTopic();
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <Screen header={<TabHeader title="Learn" />}>
       {/* The key resets the query and the scroll position, so that a newly linked topic's steps are in view. */}
-      <TopicList key={linkedTopic?.id} linkedTopic={linkedTopic} />
+      {!isFirstFrame && <TopicList key={linkedTopic?.id} linkedTopic={linkedTopic} />}
     </Screen>
   );
 }
