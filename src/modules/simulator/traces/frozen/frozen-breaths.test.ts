@@ -81,7 +81,7 @@ it('marks a breath that a disconnection interrupted', () => {
 
 it('selects a breath whose volume peaks in the apnoea after it', () => {
   const session = createSession();
-  session.advanceTicks(50);
+  session.advanceTicks(10);
   session.startComplication('disconnection');
   session.applySettings({ mode: 'PSV' });
   session.advanceTicks(1000);
