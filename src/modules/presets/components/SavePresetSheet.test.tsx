@@ -34,8 +34,14 @@ it('saves the whole scenario under the suggested name', async () => {
   ]);
 });
 
-it('closes and confirms the trimmed name after a save', async () => {
+it('saves the name without its surrounding spaces', async () => {
   typeName('  ARDS low VT ');
+  await pressSave();
+
+  expect(await store.listPresets()).toMatchObject([{ name: 'ARDS low VT' }]);
+});
+
+it('closes and confirms after a save', async () => {
   await pressSave();
 
   expect(onClose).toHaveBeenCalledTimes(1);
