@@ -21,7 +21,7 @@ export async function launchApp(page: Page, { fakeStore, failures = [], appVersi
   await page.goto(`/?${query}`);
 }
 
-export async function acceptDisclaimer(page: Page) {
+async function acceptDisclaimer(page: Page) {
   const acceptButton = page.getByRole('button', { name: 'I understand' });
   await acceptButton.click();
   await expect(acceptButton).toBeHidden();

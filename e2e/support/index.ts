@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
 
-export { acceptDisclaimer, failNextStoreCall, launchApp, openApp, pressButton, type LaunchOptions } from './app';
+export { failNextStoreCall, launchApp, openApp, pressButton, type LaunchOptions } from './app';
 export { advanceTime } from './clock';
 export { test } from './fixtures';

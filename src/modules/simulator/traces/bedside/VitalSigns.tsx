@@ -103,7 +103,7 @@ function VitalSign({ metric, display, variant }: VitalSignProps): ReactElement {
   const { label, text, unit, valueColor, backgroundColor, accessibilityLabel } = display;
   const { cell, wideCell, valueVariant, pressureVariant } = VARIANTS[variant];
   const { fontScale } = useWindowDimensions();
-  // A column has no room for a third line of enlarged text.
+  // A third line of enlarged text does not fit a column.
   const isUnitBelow = VARIANTS[variant].isUnitBelow && fontScale <= 1;
   const isPressure = metric === 'meanBp';
   const isWide = isPressure || metric === 'etco2';
