@@ -1,6 +1,6 @@
 import { PATIENTS } from '@/content/patients';
 import { VENT_MODES, type HoldKind, type VentSettings } from '@/engine';
-import { loadPatient } from '@test/simulation';
+import { advanceUntil, loadPatient } from '@test/simulation';
 
 import { buildHoldRows } from './hold-rows';
 
@@ -40,6 +40,18 @@ it('gives the reason that a pressure breath has no resistance', () => {
     valueText: '–',
     definition: 'Needs the constant flow of a volume breath',
   });
+});
+
+it('shows no negative compliance when the lung stiffens during a pressure breath', () => {
+  const simulation = loadPatient('healthy-passive', { mode: 'PCV', peepCmH2O: 15, inspPressureCmH2O: 5 });
+  advanceUntil(simulation, () => simulation.getState().breathPhase === 'insp');
+
+  simulation.requestHold('inspiratory');
+  simulation.startComplication('endobronchialIntubation');
+  simulation.advanceSeconds(5);
+
+  const [, , compliance] = buildHoldRows(simulation.getState().holdResults.inspiratory!);
+  expect(compliance).toMatchObject({ valueText: '–', definition: 'This breath added no volume' });
 });
 
 it('finds auto-PEEP in bronchospasm at a high rate', () => {

@@ -60,6 +60,12 @@ function buildResistanceRow({ endInspPressureCmH2O, pplatCmH2O, flowLps }: Inspi
   };
 }
 
+function findMissingElasticReason(volumeMl: number, drivingCmH2O: number): string | null {
+  if (drivingCmH2O < MIN_DRIVING_PRESSURE_CMH2O) return 'Pplat was not clearly above total PEEP';
+  // Compliance that falls during a pressure breath can expel more gas than the breath delivered.
+  return volumeMl > 0 ? null : 'This breath added no volume';
+}
+
 function buildInspiratoryRows(result: InspiratoryHoldResult): HoldRow[] {
   const { pplatCmH2O, totalPeepCmH2O } = result;
   const drivingCmH2O = roundPressure(roundPressure(pplatCmH2O) - roundPressure(totalPeepCmH2O));
@@ -78,13 +84,10 @@ function buildInspiratoryRows(result: InspiratoryHoldResult): HoldRow[] {
       unit: 'mL/cmH₂O',
     },
   ];
+  const missingReason = findMissingElasticReason(volumeMl, drivingCmH2O);
   return [
     createReadingRow('Pplat', 'Pressure in the full lung, with no flow', pplatCmH2O),
-    ...elasticRows.map((row) =>
-      drivingCmH2O < MIN_DRIVING_PRESSURE_CMH2O
-        ? createMissingRow(row.name, 'Pplat was not clearly above total PEEP')
-        : row,
-    ),
+    ...elasticRows.map((row) => (missingReason === null ? row : createMissingRow(row.name, missingReason))),
     buildResistanceRow(result),
   ];
 }
