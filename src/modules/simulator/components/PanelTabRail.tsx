@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   tab: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

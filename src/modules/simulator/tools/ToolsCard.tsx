@@ -14,13 +14,14 @@ import type { ToolsPage } from './tools-state';
 
 type ToolsCardProps = { page: ToolsPage; isTutorial: boolean; height: number };
 
-/** Fits a hold's four results. The menu's minimum is that of its tiles. */
-const MIN_PAGE_HEIGHT_PT = 188;
+/** Fits a hold's four results. The other pages take the height of their content. */
+const MIN_HOLD_HEIGHT_PT = 188;
 
 export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactElement {
   const session = useSession();
-  const minPageHeight = MIN_PAGE_HEIGHT_PT * clamp(useWindowDimensions().fontScale, 1, fontScaleLimits.dense);
-  const sizeStyle = page === 'menu' ? { minHeight: height } : { height: Math.max(height, minPageHeight) };
+  const minHoldHeight = MIN_HOLD_HEIGHT_PT * clamp(useWindowDimensions().fontScale, 1, fontScaleLimits.dense);
+  const isHold = page === 'inspiratory' || page === 'expiratory';
+  const sizeStyle = isHold ? { height: Math.max(height, minHoldHeight) } : { minHeight: height };
 
   useFocusEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -35,7 +36,7 @@ export function ToolsCard({ page, isTutorial, height }: ToolsCardProps): ReactEl
     <Card testID="tools-card" style={[styles.card, sizeStyle]}>
       {page === 'menu' && <ToolMenu isTutorial={isTutorial} />}
       {page === 'outcome' && <OutcomePage isTutorial={isTutorial} />}
-      {(page === 'inspiratory' || page === 'expiratory') && <HoldPage kind={page} />}
+      {isHold && <HoldPage kind={page} />}
     </Card>
   );
 }

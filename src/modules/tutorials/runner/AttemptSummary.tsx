@@ -37,13 +37,13 @@ export function AttemptSummary({ session, onRetry }: { session: TutorialSession;
 
   const footer = (
     <View style={styles.actions}>
-      <Button label="Retry" icon="replay" variant="secondary" onPress={onRetry} style={styles.fill} />
+      <Button label="Retry" icon="replay" variant="secondary" onPress={onRetry} style={styles.action} />
       {nextTutorial && (
         <Button
           label="Next tutorial"
           aria-label={`Next tutorial: ${nextTutorial.title}`}
           onPress={() => navigation.replace('TutorialRunner', { tutorialId: nextTutorial.id })}
-          style={styles.fill}
+          style={styles.action}
         />
       )}
     </View>
@@ -106,6 +106,6 @@ function LinkRow({ onPress, ...rowProps }: IconRowProps & { onPress: () => void 
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: space.sm },
-  fill: { flex: 1 },
+  action: { flexGrow: 1, flexShrink: 1 },
   keyPoint: { paddingVertical: space.md },
 });
