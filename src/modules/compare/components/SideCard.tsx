@@ -12,9 +12,16 @@ import { Typography } from '@/shared/ui/Typography';
 import type { Side } from '../sides';
 import { SIDE_COLORS } from './side-colors';
 
-type SideCardProps = { side: Side; scenario: Scenario; isEditing: boolean; onPress: () => void };
+type SideCardProps = {
+  side: Side;
+  scenario: Scenario;
+  isEditing: boolean;
+  /** Fits the summary on one line, which leaves the editor its height on a short phone. SIMV's is too long to fit. */
+  isCompact: boolean;
+  onPress: () => void;
+};
 
-export function SideCard({ side, scenario, isEditing, onPress }: SideCardProps): ReactElement {
+export function SideCard({ side, scenario, isEditing, isCompact, onPress }: SideCardProps): ReactElement {
   const color = SIDE_COLORS[side];
   const { shortName } = scenario.patient;
   const summary = formatSettingsSummary(scenario.settings);
@@ -45,7 +52,7 @@ export function SideCard({ side, scenario, isEditing, onPress }: SideCardProps):
         <FittedText
           variant="caption"
           color={colors.textSecondary}
-          numberOfLines={2}
+          numberOfLines={isCompact && scenario.settings.mode !== 'SIMV' ? 1 : 2}
           maxFontScale={fontScaleLimits.dense}
         >
           {summary.replace(/ (?=\d)/g, NO_BREAK_SPACE)}

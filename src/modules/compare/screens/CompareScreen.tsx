@@ -59,6 +59,7 @@ export function CompareScreen(): ReactElement {
           side={side}
           scenario={scenarios[side]}
           isEditing={side === editedSide}
+          isCompact={editedSide !== null}
           onPress={() => setEditedSide(side === editedSide ? null : side)}
         />
       ))}

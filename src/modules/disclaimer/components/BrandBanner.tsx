@@ -23,7 +23,7 @@ export function BrandBanner({ variant }: { variant: keyof typeof VARIANTS }): Re
           Bellows
         </Typography>
         <Typography color={colors.textSecondary} {...textProps}>
-          Learn mechanical ventilation by changing it
+          {'Learn mechanical ventilation\nby changing it'}
         </Typography>
       </View>
     </View>
@@ -32,6 +32,5 @@ export function BrandBanner({ variant }: { variant: keyof typeof VARIANTS }): Re
 
 const styles = StyleSheet.create({
   banner: { alignItems: 'center', justifyContent: 'center', gap: space.lg, marginBottom: space.xs },
-  // At this width the tagline breaks after "ventilation".
-  text: { flexShrink: 1, gap: space.xs, maxWidth: 232 },
+  text: { flexShrink: 1, gap: space.xs },
 });
