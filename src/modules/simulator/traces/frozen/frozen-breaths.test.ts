@@ -24,6 +24,16 @@ it('starts the cursor at the end of inspiration in the last whole breath', () =>
   ).toBe(399);
 });
 
+it('starts the cursor in the breath in progress when only the end of the previous one is in view', () => {
+  const session = createSession('healthy-passive', { rateBpm: 8 });
+  const { tick, currentBreathStartTick } = session.getState().snapshot;
+
+  const breaths = freezeAfter(session, currentBreathStartTick + 1200 - tick);
+
+  expect(breaths.map(({ status }) => status)).toEqual(['complete', 'inProgress']);
+  expect(findBreathAt(breaths, findInitialCursorIndex(breaths, SAMPLE_COUNT))).toBe(breaths[1]);
+});
+
 it.each(['VCV', 'PCV', 'PRVC', 'SIMV', 'PSV', 'APRV'])('selects each %s breath from within the window', (mode) => {
   const breaths = freezeAfter(createSession('septic-shock-pneumonia', { mode }), 137);
 

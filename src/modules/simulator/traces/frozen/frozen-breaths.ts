@@ -67,8 +67,9 @@ export function findBreathAt(breaths: readonly FrozenBreath[], index: number): F
   return breaths.find(({ startIndex, endIndex }) => index >= startIndex && index < endIndex);
 }
 
-/** Selects the last whole breath, or else the last breath, or else the newest sample. */
+/** Selects the last breath that is wholly in view, or else the last breath, or else the newest sample. */
 export function findInitialCursorIndex(breaths: readonly FrozenBreath[], sampleCount: number): number {
-  const breath = breaths.findLast(({ status }) => status === 'complete') ?? breaths.at(-1);
+  const breath =
+    breaths.findLast(({ status, startIndex }) => status === 'complete' && startIndex >= 0) ?? breaths.at(-1);
   return breath?.selectionIndex ?? sampleCount - 1;
 }
