@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     backgroundColor: panelColors.selected,
     boxShadow: shadows.floating,
   },
-  top: { top: 2 },
+  // As wide as the header that it covers.
+  top: { top: 2, left: space.sm, right: space.sm },
   bottom: { bottom: space.md },
   trailingHalf: { left: '50%', marginLeft: space.lg },
   inert: { pointerEvents: 'none' },
