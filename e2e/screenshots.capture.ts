@@ -1,5 +1,6 @@
 import { listScenes, SCENE_GROUPS, visitScenes } from './scenes';
 import { test } from './support';
+import { pauseClock } from './support/clock';
 import { createDisplayEmulator, DISPLAY_NAMES, STEP_DISPLAY_NAME } from './support/displays';
 
 const sizePattern = new RegExp(process.env.SIZE ?? '.');
@@ -15,11 +16,14 @@ for (const group of SCENE_GROUPS) {
     const emulateDisplay = await createDisplayEmulator(page);
 
     async function captureScene(id: string) {
+      // Otherwise a snackbar or a hold would be gone before the last display.
+      await pauseClock(page);
       for (const displayName of displayNames) {
         await emulateDisplay(displayName, fontScale);
         await page.evaluate(() => window.setFramesSuspended(true));
         await page.screenshot({ path: `screenshots/${displayName}${directorySuffix}/${id}.png` });
       }
+      await page.clock.resume();
       await emulateDisplay(STEP_DISPLAY_NAME);
     }
 

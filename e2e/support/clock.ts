@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 declare global {
   interface Window {
@@ -67,8 +67,8 @@ export async function advanceTime(page: Page, durationS: number) {
   });
 }
 
-/** Stops the flow of real time, after a jump that the app treats as a stall. `page.clock.resume` restarts it. */
+/** Stops the flow of real time. `page.clock.resume` restarts it. */
 export async function pauseClock(page: Page) {
   // `pauseAt` rejects a time that has passed by the time the call arrives.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 30_000);
+  await expect(async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 200)).toPass();
 }
