@@ -91,6 +91,8 @@ test('panel', async ({ page }) => {
     ['Waveforms tab', () => timeTap(getTab(page, 'Waveforms'), WAVEFORMS)],
     ['Swap to the bedside monitor', () => timeTap(getButton(page, 'Swap view'), '[role=img]')],
     ['Swap to the ventilator', () => timeTap(getButton(page, 'Swap view'), WAVEFORMS)],
+    ['Swap to the bedside monitor: canvases', () => timeTap(getButton(page, 'Swap view'), 'canvas')],
+    () => pressButton(page, 'Swap view'),
     ['Freeze', () => timeTap(getButton(page, 'Freeze'), CURSOR)],
     ['Cursor drag', () => timeDrag(page.locator(CURSOR), CURSOR)],
     ['Unfreeze', () => timeTap(getButton(page, 'Unfreeze'), SELECTED_TAB)],
@@ -192,5 +194,5 @@ for (const rowCount of [50, 5000]) {
 }
 
 test('cold start', async ({ page }) => {
-  await recordResponses(page, ['Cold start', await createLaunchTimer(page, WAVEFORMS)]);
+  await recordResponses(page, ['Cold start', await createLaunchTimer(page, 'canvas')]);
 });

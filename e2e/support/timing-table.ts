@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { measureFrames, type Timing } from './timing';
 
 const FRAME_SAMPLING_MS = 5000;
-const REPETITION_COUNT = 3;
+const REPETITION_COUNT = 5;
 /** Lets the transition and the shader compilation of the previous step finish. */
 const SETTLING_MS = 500;
 

@@ -2,13 +2,19 @@ import { Canvas, Picture } from '@shopify/react-native-skia';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
+
 import type { Shape } from './scene';
 import { useShapePicture, type ShapePicture } from './use-shape-picture';
 
 type PictureCanvasProps = { picture: ShapePicture['picture']; children?: ReactNode };
 
 /** Fills its parent. `children` are Skia elements drawn above the picture. */
-export function PictureCanvas({ picture, children }: PictureCanvasProps): ReactElement {
+export function PictureCanvas({ picture, children }: PictureCanvasProps): ReactElement | null {
+  // Creating the GPU surface would delay the response to the tap that opened the chart.
+  const isFirstFrame = useIsFirstFrame();
+  if (isFirstFrame) return null;
+
   return (
     <Canvas style={styles.canvas}>
       <Picture picture={picture} />

@@ -9,7 +9,6 @@ import { MeasuredView } from '@/shared/charts/MeasuredView';
 import { countAxisSamples, type TimeAxis } from '@/shared/charts/time-axis';
 import { WaveformChart } from '@/shared/charts/WaveformChart';
 import { formatNumber } from '@/shared/format';
-import { useIsFirstFrame } from '@/shared/ui/use-is-first-frame';
 import { usePrefs } from '@/storage';
 
 import { useSessionState } from '../../session/SessionProvider';
@@ -86,8 +85,6 @@ function FrozenCharts({
 }: FrozenChartsProps): ReactElement {
   const [cursorIndex, setCursorIndex] = useState(() => findInitialCursorIndex(breaths, countAxisSamples(timeAxis)));
   const [areLoopsRequested, setLoopsRequested] = useState(false);
-  // The second canvas would delay the response to Freeze.
-  const isFirstFrame = useIsFirstFrame();
 
   const canFitLanesAndLoops = arrangement === 'below' || arrangement === 'beside';
   const isSwitchedToLoops = !canFitLanesAndLoops && areLoopsRequested;
@@ -132,7 +129,7 @@ function FrozenCharts({
           {isSelectorVisible && (
             <BreathSelector breaths={breaths} cursorIndex={cursorIndex} onMoveCursor={setCursorIndex} />
           )}
-          {areLoopsVisible && !isFirstFrame && (
+          {areLoopsVisible && (
             <FrozenLoops breaths={breaths} breath={findBreathAt(breaths, cursorIndex)} cursorIndex={cursorIndex} />
           )}
           {loopsFooter}
