@@ -51,8 +51,7 @@ export function StepCard({ session, onRequestHint }: StepCardProps): ReactElemen
           </Typography>
         </Touchable>
       )}
-      {/* The assessment of a skipped step predates its solution, and would contradict the readouts. */}
-      {run.phase !== 'skipped' && <TargetChips run={run} />}
+      <TargetChips run={run} />
       <View style={styles.actions}>
         <StepStatus run={run} />
         {isClockRunning(run) ? (

@@ -17,7 +17,20 @@ function estimateDenseWidth({ label, valueText, shortRangeText }: TargetDisplay)
   return Math.max(readingLength, shortRangeText.length + 3) + 2;
 }
 
+function SolutionChip(): ReactElement {
+  return (
+    <View style={[styles.row, styles.chip, styles.solutionChip]}>
+      <FittedText variant="label" color={toneColors.accent.text}>
+        Solution applied
+      </FittedText>
+    </View>
+  );
+}
+
 export function TargetChips({ run }: { run: TutorialRun }): ReactElement {
+  // The assessment of a skipped step predates its solution, and would contradict the readouts.
+  if (run.phase === 'skipped') return <SolutionChip />;
+
   const targets = describeTargets(run);
   const isDense = targets.length > MAX_WIDE_CHIP_COUNT;
   const maxFontScale = targets.length >= FULL_ROW_CHIP_COUNT ? fontScaleLimits.dense : fontScaleLimits.compact;
@@ -61,6 +74,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.xs, height: 40 },
   chip: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
   wideChip: { flex: 1, gap: space.sm, paddingHorizontal: space.sm },
+  solutionChip: { justifyContent: 'center', backgroundColor: toneColors.accent.fill },
   lines: { flex: 1 },
   denseLines: { alignItems: 'center' },
   range: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },

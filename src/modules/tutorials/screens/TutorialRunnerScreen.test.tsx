@@ -72,6 +72,15 @@ it('waits visibly after an early Check, then passes', async () => {
   expect(await screen.findByText('10 of 10 points.')).toBeOnTheScreen();
 });
 
+it('replaces the targets of a skipped step with a notice of its solution', async () => {
+  await beginAttempt();
+
+  await skipStep();
+
+  expect(screen.getByText('Solution applied')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/\. Target /)).toBeNull();
+});
+
 it('keeps the clock running when the first save fails', async () => {
   const store = await openBriefing();
   store.failNext('storageFull');
