@@ -16,8 +16,9 @@ const VIEW_CYCLE = [
   { role: 'button', name: 'Unfreeze' },
 ] as const;
 
-const VIEW_DURATION_S = Math.min(20, DURATION_S / 2 / VIEW_CYCLE.length);
-const CYCLES_PER_HALF = Math.round(DURATION_S / 2 / VIEW_CYCLE.length / VIEW_DURATION_S);
+const MAX_VIEW_DURATION_S = 20;
+const CYCLES_PER_HALF = Math.ceil(DURATION_S / 2 / VIEW_CYCLE.length / MAX_VIEW_DURATION_S);
+const VIEW_DURATION_S = DURATION_S / 2 / VIEW_CYCLE.length / CYCLES_PER_HALF;
 
 /** The heap's limit covers JIT code and the trend filling up. Neither limit depends on the duration. */
 const MAX_GROWTH_BYTES = { heap: 1_500_000, wasm: 150_000 };
